@@ -1,0 +1,3 @@
+export * from './createPdf';
+export * from './layOutText';
+export * from './samples';
