@@ -1,0 +1,23 @@
+package main
+
+import "pagelark/server/internal/app"
+
+// defaultEnvironment holds the values of variables that the environment does not set.
+var defaultEnvironment = map[string]string{
+	"DATABASE_URL":          "postgres://postgres@localhost:5432/pagelark?sslmode=disable",
+	"TOKEN_SECRET":          "pagelark-development-secret-0123456789",
+	"RATE_LIMIT_MULTIPLIER": "1000",
+}
+
+// applyStandIns replaces the production dependencies that a development machine lacks.
+func applyStandIns(dependencies *app.Dependencies) {
+	// Accounts
+
+	// Allowances and rewards
+
+	// Articles
+
+	// Companion
+
+	// Billing
+}

@@ -1,0 +1,72 @@
+// Package app wires the subject packages together, for the API, the worker, the dev server and tests.
+package app
+
+import (
+	"log/slog"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"pagelark/server/internal/account"
+	"pagelark/server/internal/clock"
+	"pagelark/server/internal/httpapi"
+	"pagelark/server/internal/ratelimit"
+)
+
+// Dependencies holds what the dev server and tests replace with stand-ins. No environment variable selects one.
+type Dependencies struct {
+	Clock  clock.Clock
+	Logger *slog.Logger
+
+	// Accounts
+
+	// Allowances and rewards
+
+	// Articles
+
+	// Companion
+
+	// Billing
+}
+
+// NewDependencies returns the production dependencies.
+func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
+	dependencies := Dependencies{Clock: clock.System{}, Logger: logger}
+
+	// Accounts
+
+	// Allowances and rewards
+
+	// Articles
+
+	// Companion
+
+	// Billing
+
+	return dependencies, nil
+}
+
+// NewHandlers creates every subject's service.
+func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (*httpapi.Handlers, error) {
+	var err error
+	h := &httpapi.Handlers{Pool: pool, Clock: dependencies.Clock, Logger: dependencies.Logger}
+	h.Limiter = ratelimit.NewLimiter(pool, h.Clock, config.RateLimit)
+
+	// Allowances and rewards
+
+	// Accounts
+	if h.Accounts, err = account.NewService(pool, h.Clock, config.Account); err != nil {
+		return nil, err
+	}
+
+	// Sync
+
+	// Articles
+
+	// Companion
+
+	// Billing
+
+	// Voices
+
+	return h, nil
+}

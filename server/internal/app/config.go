@@ -1,0 +1,36 @@
+package app
+
+import (
+	"github.com/caarlos0/env/v11"
+
+	"pagelark/server/internal/account"
+	"pagelark/server/internal/httpapi"
+	"pagelark/server/internal/ratelimit"
+)
+
+// Config composes the settings of every package. Each field's env tags name its variables.
+type Config struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	HTTP        httpapi.Config
+	RateLimit   ratelimit.Config
+
+	// Accounts
+	Account account.Config
+
+	// Sync
+
+	// Allowances and rewards
+
+	// Articles
+
+	// Companion
+
+	// Billing
+
+	// Voices
+}
+
+// ParseConfig reads the settings from environment, which maps variable names to values.
+func ParseConfig(environment map[string]string) (Config, error) {
+	return env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+}

@@ -1,0 +1,35 @@
+// Package httpapi serves openapi.yaml. Each subject's operations are methods of Handlers, in that subject's file.
+package httpapi
+
+import (
+	"log/slog"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"pagelark/server/internal/account"
+	"pagelark/server/internal/clock"
+	"pagelark/server/internal/ratelimit"
+)
+
+// Handlers implements every operation of the contract by calling the subject packages.
+type Handlers struct {
+	Pool    *pgxpool.Pool
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Limiter *ratelimit.Limiter
+
+	// Accounts
+	Accounts *account.Service
+
+	// Sync
+
+	// Allowances and rewards
+
+	// Articles
+
+	// Companion
+
+	// Billing
+
+	// Voices
+}

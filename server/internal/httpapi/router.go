@@ -1,0 +1,84 @@
+package httpapi
+
+import (
+	"fmt"
+	"net/http"
+	"net/netip"
+	"runtime/debug"
+	"time"
+
+	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
+
+	"pagelark/server/internal/apperr"
+)
+
+// Config holds the HTTP layer's settings.
+type Config struct {
+	Port int `env:"PORT" envDefault:"8080"`
+	// TrustedProxies lists the peers whose X-Forwarded-For header names the client.
+	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
+}
+
+// NewRouter returns the handler for every operation in the contract.
+func NewRouter(h *Handlers, config Config) (http.Handler, error) {
+	operations, err := LoadOperations()
+	if err != nil {
+		return nil, err
+	}
+	router := chi.NewRouter()
+	router.Use(h.logRequests, h.recoverPanics, resolveClientAddress(config.TrustedProxies),
+		middleware.SetHeader("X-Content-Type-Options", "nosniff"), middleware.SetHeader("Cache-Control", "no-store"))
+	router.NotFound(func(w http.ResponseWriter, r *http.Request) {
+		h.writeError(w, r, apperr.New(apperr.NotFound, "no operation has this path"))
+	})
+	router.MethodNotAllowed(func(w http.ResponseWriter, r *http.Request) {
+		h.writeError(w, r, apperr.New(apperr.MethodNotAllowed, "no operation has this path and method"))
+	})
+	strictHandler := NewStrictHandlerWithOptions(h, []StrictMiddlewareFunc{exposeRequest}, StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  h.writeBindingError,
+		ResponseErrorHandlerFunc: h.writeError,
+	})
+	HandlerWithOptions(strictHandler, ChiServerOptions{
+		BaseRouter:       router.With(h.enforceContract(operations)),
+		ErrorHandlerFunc: h.writeBindingError,
+	})
+	return router, nil
+}
+
+func resolveClientAddress(trustedProxies []netip.Prefix) func(http.Handler) http.Handler {
+	if len(trustedProxies) == 0 {
+		return middleware.ClientIPFromRemoteAddr
+	}
+	var prefixes []string
+	for _, prefix := range trustedProxies {
+		prefixes = append(prefixes, prefix.String())
+	}
+	return middleware.ClientIPFromXFF(prefixes...)
+}
+
+// logRequests logs the route's pattern, and never the path, query, headers or body.
+func (h *Handlers) logRequests(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		startedAt := time.Now()
+		recorder := middleware.NewWrapResponseWriter(w, r.ProtoMajor)
+		next.ServeHTTP(recorder, r)
+		h.Logger.InfoContext(r.Context(), "request", "method", r.Method, "route", getRoutePattern(r),
+			"status", recorder.Status(), "duration_ms", time.Since(startedAt).Milliseconds())
+	})
+}
+
+func (h *Handlers) recoverPanics(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		defer func() {
+			if value := recover(); value != nil {
+				h.writeError(w, r, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+			}
+		}()
+		next.ServeHTTP(w, r)
+	})
+}
+
+func getRoutePattern(r *http.Request) string {
+	return chi.RouteContext(r.Context()).RoutePattern()
+}
