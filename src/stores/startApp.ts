@@ -1,0 +1,20 @@
+import { TEMPORARY_DIRECTORY } from '../services/files';
+import { getServices } from '../services/Services';
+import { finishInterruptedDeletions } from './deleteDocument';
+import { ensureDeviceId } from './device';
+import { loadStorage } from './storage/snapshot';
+import { reportError } from './toasts';
+
+/** What must finish before the first screen. */
+export async function loadApp(): Promise<void> {
+  await loadStorage();
+  await ensureDeviceId();
+  await getServices().files.removePath(TEMPORARY_DIRECTORY).catch(reportError);
+}
+
+/** Starts the work that runs while the app is mounted, and returns the function that stops it. */
+export function startBackgroundWork(): () => void {
+  finishInterruptedDeletions().catch(reportError);
+  const stopFunctions: (() => void)[] = [];
+  return () => stopFunctions.forEach((stop) => stop());
+}

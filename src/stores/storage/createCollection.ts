@@ -1,0 +1,61 @@
+import type { z } from 'zod';
+import type { RecordFields, SyncedRecord } from '../../domain/records';
+import { getCorrectedTime, getDeviceId } from '../device';
+import { createTable, type Table, type TableOptions, type TableReader } from './createTable';
+
+/** Synced records. Reads leave out deleted records. */
+export interface Collection<Synced extends SyncedRecord> extends TableReader<Synced> {
+  readonly type: string;
+  readonly schema: z.ZodType<Synced>;
+  /** For the sync engine alone: writing to it stamps nothing. */
+  readonly table: Table<Synced>;
+  /** Creates or replaces a record, or restores a deleted one. */
+  save(fields: RecordFields<Synced>): Promise<void>;
+  /** Changes some fields. It writes nothing when the record is gone or already has those values. */
+  update(id: string, changes: Partial<RecordFields<Synced>>): Promise<void>;
+  /** Soft-deletes records. */
+  remove(...ids: string[]): Promise<void>;
+}
+
+export function createCollection<Synced extends SyncedRecord>(
+  type: string,
+  schema: z.ZodType<Synced>,
+  options: Pick<TableOptions<Synced>, 'getGroupKey'> = {},
+): Collection<Synced> {
+  const table = createTable(type, schema, { ...options, isHidden: (record) => record.deleted });
+
+  /** Every local write passes through here, so the dirty records are exactly the sync queue. */
+  function writeRecords(records: RecordFields<Synced>[], deleted: boolean): Promise<void> {
+    return table.putRows(
+      records.map((fields) => {
+        const updatedAt = Math.max(getCorrectedTime(), (table.getStored(fields.id)?.updatedAt ?? 0) + 1);
+        return { ...fields, updatedAt, deleted, deviceId: getDeviceId(), isDirty: true } as Synced;
+      }),
+    );
+  }
+
+  const { get, getAll, getGroup, useRow, useAll, useGroup, subscribe } = table;
+  return {
+    type,
+    schema,
+    table,
+    get,
+    getAll,
+    getGroup,
+    useRow,
+    useAll,
+    useGroup,
+    subscribe,
+    save: (fields) => writeRecords([fields], false),
+    async update(id, changes) {
+      const record = get(id);
+      const hasChange = Object.entries(changes).some(([key, value]) => record?.[key as keyof Synced] !== value);
+      if (record && hasChange) await writeRecords([{ ...record, ...changes }], false);
+    },
+    remove: (...ids) =>
+      writeRecords(
+        ids.flatMap((id) => get(id) ?? []),
+        true,
+      ),
+  };
+}

@@ -1,0 +1,137 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+import { createStore, useStore } from 'zustand';
+import { takeRows } from './readRows';
+import { getSnapshot, type Snapshot } from './snapshot';
+
+export interface TableOptions<Row> {
+  /** Indexes rows, such as highlights by document, for `getGroup`. */
+  getGroupKey?: (row: Row) => string;
+  /** Leaves a row out of `getAll` and `getGroup`. */
+  isHidden?: (row: Row) => boolean;
+}
+
+export interface TableReader<Row> {
+  get(id: string): Row | undefined;
+  /** The arrays keep their identity until one of their rows changes. */
+  getAll(): readonly Row[];
+  getGroup(groupKey: string): readonly Row[];
+  useRow(id: string): Row | undefined;
+  useAll(): readonly Row[];
+  useGroup(groupKey: string): readonly Row[];
+  /** Calls `listener` after each change, with the ids that changed. Returns the function that unsubscribes. */
+  subscribe(listener: (ids: readonly string[]) => void): () => void;
+}
+
+export interface Table<Row> extends TableReader<Row> {
+  /** Includes hidden rows. */
+  getStored(id: string): Row | undefined;
+  getAllStored(): Row[];
+  /** The change shows at once. When storing it fails, it is undone and the promise rejects. */
+  putRows(rows: readonly Row[]): Promise<void>;
+  removeRows(ids: readonly string[]): Promise<void>;
+}
+
+/** Rows held in memory and stored under one AsyncStorage key each. A write costs the same at any table size. */
+export function createTable<Row extends { id: string }>(
+  name: string,
+  schema: z.ZodType<Row>,
+  { getGroupKey = () => '', isHidden = () => false }: TableOptions<Row> = {},
+): Table<Row> {
+  const changes = createStore<{ ids: readonly string[] }>(() => ({ ids: [] }));
+  const rows = new Map<string, Row>();
+  const groups = new Map<string, Map<string, Row>>();
+  const groupArrays = new Map<string, readonly Row[]>();
+  let allRows: readonly Row[] | null = null;
+  let loadedSnapshot: Snapshot | null = null;
+
+  function setRow(id: string, row: Row | undefined): void {
+    const previous = rows.get(id);
+    if (previous) {
+      groups.get(getGroupKey(previous))?.delete(id);
+      groupArrays.delete(getGroupKey(previous));
+    }
+    allRows = null;
+    if (!row) {
+      rows.delete(id);
+      return;
+    }
+    rows.set(id, row);
+    if (isHidden(row)) return;
+    const groupKey = getGroupKey(row);
+    groups.set(groupKey, (groups.get(groupKey) ?? new Map<string, Row>()).set(id, row));
+    groupArrays.delete(groupKey);
+  }
+
+  function getRows(): Map<string, Row> {
+    if (loadedSnapshot !== getSnapshot()) {
+      loadedSnapshot = getSnapshot();
+      for (const id of [...rows.keys()]) setRow(id, undefined);
+      for (const row of takeRows(loadedSnapshot, name, schema)) setRow(row.id, row);
+    }
+    return rows;
+  }
+
+  async function applyChanges(updates: [string, Row | undefined][], store: () => Promise<void>): Promise<void> {
+    if (updates.length === 0) return;
+    const ids = updates.map(([id]) => id);
+    const previousRows = ids.map((id) => getRows().get(id));
+    for (const [id, row] of updates) setRow(id, row);
+    // Storing starts before the listeners run, so that a write made by a listener is stored after this one.
+    const storing = store();
+    changes.setState({ ids });
+    try {
+      await storing;
+    } catch (error) {
+      updates.forEach(([id, row], index) => {
+        if (rows.get(id) === row) setRow(id, previousRows[index]);
+      });
+      changes.setState({ ids });
+      throw error;
+    }
+  }
+
+  function get(id: string): Row | undefined {
+    const row = getRows().get(id);
+    return row && !isHidden(row) ? row : undefined;
+  }
+
+  function getAll(): readonly Row[] {
+    const storedRows = getRows();
+    allRows ??= [...storedRows.values()].filter((row) => !isHidden(row));
+    return allRows;
+  }
+
+  function getGroup(groupKey: string): readonly Row[] {
+    getRows();
+    if (!groupArrays.has(groupKey)) groupArrays.set(groupKey, [...(groups.get(groupKey)?.values() ?? [])]);
+    return groupArrays.get(groupKey)!;
+  }
+
+  return {
+    get,
+    getAll,
+    getGroup,
+    getStored: (id) => getRows().get(id),
+    getAllStored: () => [...getRows().values()],
+    useRow: (id) => useStore(changes, () => get(id)),
+    useAll: () => useStore(changes, getAll),
+    useGroup: (groupKey) => useStore(changes, () => getGroup(groupKey)),
+    subscribe: (listener) => changes.subscribe(({ ids }) => listener(ids)),
+
+    async putRows(newRows) {
+      // Validating here keeps a row that the next start would set aside from ever being stored.
+      const validRows = newRows.map((row) => schema.parse(row));
+      await applyChanges(
+        validRows.map((row) => [row.id, row]),
+        () => AsyncStorage.multiSet(validRows.map((row) => [`${name}:${row.id}`, JSON.stringify(row)])),
+      );
+    },
+
+    removeRows: (ids) =>
+      applyChanges(
+        ids.map((id) => [id, undefined]),
+        () => AsyncStorage.multiRemove(ids.map((id) => `${name}:${id}`)),
+      ),
+  };
+}

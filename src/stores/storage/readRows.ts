@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { z } from 'zod';
+import { formatCount } from '../../domain/formatting';
+import { reportError, showToast } from '../toasts';
+import { DAMAGED_TABLE_NAME, type Snapshot } from './snapshot';
+
+async function setEntriesAside(entries: [string, string][]): Promise<void> {
+  await AsyncStorage.multiSet(entries.map(([key, content]) => [`${DAMAGED_TABLE_NAME}:${key}`, content]));
+  showToast({ message: `${formatCount(entries.length, 'saved item')} couldn’t be read. Everything else is safe.` });
+}
+
+/** Validates a table's stored entries. One that fails is moved to the `damaged` table and reported. */
+export function takeRows<Row>(snapshot: Snapshot, tableName: string, schema: z.ZodType<Row>): Row[] {
+  const rows: Row[] = [];
+  const damagedEntries: [string, string][] = [];
+  for (const [key, content] of snapshot.get(tableName) ?? []) {
+    try {
+      rows.push(schema.parse(JSON.parse(content)));
+    } catch {
+      damagedEntries.push([key, content]);
+    }
+  }
+  snapshot.delete(tableName);
+  if (damagedEntries.length > 0) {
+    // Skip a key that was written again while its damaged content was being copied.
+    setEntriesAside(damagedEntries)
+      .then(async () => {
+        const current = await AsyncStorage.multiGet(damagedEntries.map(([key]) => key));
+        const unchanged = current.filter(([, content], index) => content === damagedEntries[index]![1]);
+        await AsyncStorage.multiRemove(unchanged.map(([key]) => key));
+      })
+      .catch(reportError);
+  }
+  return rows;
+}
