@@ -1,0 +1,117 @@
+package allowance
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"pagelark/server/internal/database"
+)
+
+// dailyRowRetentionDays keeps a day's rows until that day has ended in every time zone.
+const dailyRowRetentionDays = 3
+
+// ledger identifies the counters that a caller uses: their own or, for a guest that has signed in, the account's.
+type ledger struct {
+	ownerID   uuid.UUID
+	localDate time.Time
+}
+
+// convertToDate returns the calendar date of instant in timeZone, as midnight UTC, which is how pgx scans a date.
+func convertToDate(instant time.Time, timeZone *time.Location) time.Time {
+	year, month, day := instant.In(timeZone).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+}
+
+// computeEndOfDay returns the first instant after the calendar date in timeZone.
+func computeEndOfDay(date time.Time, timeZone *time.Location) time.Time {
+	midnight := time.Date(date.Year(), date.Month(), date.Day()+1, 0, 0, 0, 0, timeZone)
+	if convertToDate(midnight, timeZone).Equal(date) {
+		// A clock change skips this midnight, and time.Date has resolved it to the hour before.
+		_, transition := midnight.ZoneBounds()
+		return transition
+	}
+	return midnight
+}
+
+// lockLedger locks the user's ledger row and advances its date to localDate. The date never decreases, so a change of
+// time zone cannot bring back a day that has ended. A guest's row is always locked before its account's.
+func lockLedger(ctx context.Context, tx pgx.Tx, userID uuid.UUID, localDate time.Time) (ledger, error) {
+	var linkedAccountID *uuid.UUID
+	err := tx.QueryRow(ctx, `
+		INSERT INTO allowance_ledgers AS ledger (user_id, local_date) VALUES ($1, $2)
+		ON CONFLICT (user_id) DO UPDATE SET local_date = greatest(ledger.local_date, excluded.local_date)
+		RETURNING local_date, linked_account_id`,
+		userID, localDate).Scan(&localDate, &linkedAccountID)
+	if err != nil {
+		return ledger{}, fmt.Errorf("lock ledger of user %s: %w", userID, err)
+	}
+	if linkedAccountID != nil {
+		return lockLedger(ctx, tx, *linkedAccountID, localDate)
+	}
+	return ledger{ownerID: userID, localDate: localDate}, nil
+}
+
+// withLedger runs operation in a transaction that holds the lock on the caller's ledger.
+func (s *Service) withLedger(
+	ctx context.Context, db Database, caller Caller, operation func(pgx.Tx, ledger, Status) error,
+) error {
+	return pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		now := s.clock.Now()
+		ledger, err := lockLedger(ctx, tx, caller.UserID, convertToDate(now, caller.TimeZone))
+		if err != nil {
+			return err
+		}
+		status, err := queryStatus(ctx, tx, caller, ledger, now)
+		if err != nil {
+			return err
+		}
+		return operation(tx, ledger, status)
+	})
+}
+
+// MergeGuest adds the usage and grants that the guest sees to the account, and makes the guest use the account's
+// counters from now on. Repeating it has no effect.
+func MergeGuest(ctx context.Context, db Database, guestID, accountID uuid.UUID) error {
+	err := pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
+		source, err := lockLedger(ctx, tx, guestID, time.Time{})
+		if err != nil {
+			return err
+		}
+		if _, err := lockLedger(ctx, tx, accountID, source.localDate); err != nil {
+			return err
+		}
+		batch := &pgx.Batch{}
+		batch.Queue(`
+			INSERT INTO allowance_reservations (id, user_id, kind, local_date, is_lifetime)
+			SELECT id, $2, kind, local_date, is_lifetime FROM allowance_reservations WHERE user_id = $1
+			ON CONFLICT DO NOTHING`, source.ownerID, accountID)
+		batch.Queue(`
+			INSERT INTO reward_grants (id, user_id, kind, amount, local_date, expires_at, created_at)
+			SELECT id, $2, kind, amount, local_date, expires_at, created_at FROM reward_grants WHERE user_id = $1
+			ON CONFLICT DO NOTHING`, source.ownerID, accountID)
+		batch.Queue(`UPDATE allowance_ledgers SET linked_account_id = $2 WHERE user_id = $1`, guestID, accountID)
+		return tx.SendBatch(ctx, batch).Close()
+	})
+	if err != nil {
+		return fmt.Errorf("merge guest %s into account %s: %w", guestID, accountID, err)
+	}
+	return nil
+}
+
+// DeletePastDays removes the daily usage, expired grants and guest budgets that no longer affect any limit.
+func DeletePastDays(ctx context.Context, db database.Querier, now time.Time) error {
+	cutoffDate := convertToDate(now, time.UTC).AddDate(0, 0, -dailyRowRetentionDays)
+	_, err := db.Exec(ctx, `
+		WITH reservations AS (DELETE FROM allowance_reservations WHERE local_date < $1 AND NOT is_lifetime),
+		     grants AS (DELETE FROM reward_grants WHERE local_date < $1 AND expires_at < $2)
+		DELETE FROM guest_budget_days WHERE utc_date < $1`,
+		cutoffDate, now)
+	if err != nil {
+		return fmt.Errorf("delete allowance rows before %s: %w", cutoffDate.Format(time.DateOnly), err)
+	}
+	return nil
+}
