@@ -54,6 +54,122 @@ paths:
 
   # Allowances and rewards
 
+  /entitlement:
+    get:
+      operationId: getEntitlement
+      summary: Returns the user's tier.
+      security: [{ userToken: [] }]
+      responses:
+        '200':
+          description: The entitlement.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entitlement'
+        default:
+          $ref: '#/components/responses/Error'
+  /allowances:
+    get:
+      operationId: getAllowances
+      summary: Returns the user's tier, usage and grants.
+      security: [{ userToken: [] }]
+      responses:
+        '200':
+          description: What the effective limits are computed from.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AllowanceStatus'
+        default:
+          $ref: '#/components/responses/Error'
+  /ads/banner:
+    get:
+      operationId: getBannerAd
+      summary: Returns a creative for the banner card.
+      security: []
+      responses:
+        '200':
+          description: A creative chosen at random.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdCreative'
+        default:
+          $ref: '#/components/responses/Error'
+  /ads/{creativeId}/image:
+    get:
+      operationId: getAdImage
+      summary: Returns a creative's image.
+      security: []
+      parameters:
+        - { name: creativeId, in: path, required: true, schema: { type: string } }
+      responses:
+        '200':
+          description: A PNG, JPEG or WebP image.
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default:
+          $ref: '#/components/responses/Error'
+  /rewards/offers:
+    post:
+      operationId: createRewardOffer
+      summary: Returns a rewarded ad and its token.
+      security: [{ userToken: [] }]
+      description: Fails with `reward_cap_reached`, or with `not_found` for a Premium user.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RewardOfferRequest'
+      responses:
+        '200':
+          description: The ad to show.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RewardOffer'
+        default:
+          $ref: '#/components/responses/Error'
+  /rewards/redeem:
+    post:
+      operationId: redeemReward
+      summary: Exchanges a reward token for a grant. A retry returns the same grant.
+      security: [{ userToken: [] }]
+      description: Fails with `conflict` before the end of the ad, `invalid_reward_token` or `reward_cap_reached`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedemptionRequest'
+      responses:
+        '200':
+          description: The grant, and the allowances that include it.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+        default:
+          $ref: '#/components/responses/Error'
+  /reports:
+    post:
+      operationId: createReport
+      summary: Reports an ad or an AI answer.
+      security: [{ userToken: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Report'
+      responses:
+        '204':
+          description: The report is stored.
+        default:
+          $ref: '#/components/responses/Error'
+
   # Articles
 
   # Companion
@@ -104,6 +220,99 @@ components:
     # Sync
 
     # Allowances and rewards
+
+    Entitlement:
+      type: object
+      required: [tier, validUntil, source]
+      properties:
+        tier: { type: string, enum: [standard, premium] }
+        validUntil:
+          { type: string, format: date-time, nullable: true, description: In the past once Premium has ended. }
+        source: { type: string, description: Empty for a user who has never had Premium. }
+    DailyUsage:
+      type: object
+      required: [aiMessages, aiSummaries, articleImports]
+      properties:
+        aiMessages: { type: integer }
+        aiSummaries: { type: integer }
+        articleImports: { type: integer }
+    GrantTotals:
+      type: object
+      description: The sum of the unexpired grants of each kind.
+      required: [speedMinutes, ttsMinutes, aiMessages, aiSummaries, articleImports, speedBooks]
+      properties:
+        speedMinutes: { type: integer }
+        ttsMinutes: { type: integer }
+        aiMessages: { type: integer }
+        aiSummaries: { type: integer }
+        articleImports: { type: integer }
+        speedBooks: { type: integer }
+    AllowanceStatus:
+      type: object
+      required: [entitlement, serverTime, resetsAt, usedToday, lifetimeImports, granted, adFreeUntil, rewardsRemaining]
+      properties:
+        entitlement: { $ref: '#/components/schemas/Entitlement' }
+        serverTime: { type: string, format: date-time }
+        resetsAt: { type: string, format: date-time, description: The end of the user's current day. }
+        usedToday: { $ref: '#/components/schemas/DailyUsage' }
+        lifetimeImports: { type: integer, description: The imports made on the Standard tier. }
+        granted: { $ref: '#/components/schemas/GrantTotals' }
+        adFreeUntil: { type: string, format: date-time, nullable: true }
+        rewardsRemaining: { type: integer, description: The rewards that the user can still earn today. }
+    AdCreative:
+      type: object
+      required: [id, advertiser, headline, body, action]
+      properties:
+        id: { type: string }
+        advertiser: { type: string }
+        headline: { type: string }
+        body: { type: string }
+        action: { type: string, description: The label of the ad's button. }
+        url: { type: string, description: An https URL. Without it the button opens the Premium screen. }
+        imagePath: { type: string, description: Relative to the API's address. }
+    RewardKind:
+      type: string
+      enum: [adFree, speedMinutes, ttsMinutes, aiMessages, aiSummaries, articleImports, speedBooks]
+    RewardOfferRequest:
+      type: object
+      required: [kind]
+      properties:
+        kind: { $ref: '#/components/schemas/RewardKind' }
+    RewardOffer:
+      type: object
+      required: [token, creative, durationSeconds]
+      properties:
+        token: { type: string, description: Redeemable from `durationSeconds` until an hour after this response. }
+        creative: { $ref: '#/components/schemas/AdCreative' }
+        durationSeconds: { type: integer }
+    RedemptionRequest:
+      type: object
+      required: [token, streak]
+      properties:
+        token: { type: string, pattern: '^[A-Z2-7]{1,64}$' }
+        streak: { type: integer, description: The current streak in days. The server clamps it to 0..10. }
+    RewardGrant:
+      type: object
+      required: [id, kind, amount, expiresAt, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/RewardKind' }
+        amount: { type: integer, description: Minutes or a count. }
+        expiresAt: { type: string, format: date-time, nullable: true, description: Null for a permanent grant. }
+        createdAt: { type: string, format: date-time }
+    Redemption:
+      type: object
+      required: [grant, allowances]
+      properties:
+        grant: { $ref: '#/components/schemas/RewardGrant' }
+        allowances: { $ref: '#/components/schemas/AllowanceStatus' }
+    Report:
+      type: object
+      required: [kind, content, reason]
+      properties:
+        kind: { type: string, enum: [ad, aiAnswer] }
+        content: { type: string, minLength: 1, maxLength: 20000, description: A creative's id or an answer's text. }
+        reason: { type: string, enum: [inaccurate, offensive, misleading, other] }
 
     # Articles
 

@@ -14,6 +14,7 @@ func applyStandIns(dependencies *app.Dependencies) {
 	// Accounts
 
 	// Allowances and rewards
+	dependencies.AdDuration = 0 // The fake ad ends on demand.
 
 	// Articles
 

@@ -3,13 +3,16 @@ package app
 
 import (
 	"log/slog"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pagelark/server/internal/account"
+	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
+	"pagelark/server/internal/reward"
 )
 
 // Dependencies holds what the dev server and tests replace with stand-ins. No environment variable selects one.
@@ -20,6 +23,7 @@ type Dependencies struct {
 	// Accounts
 
 	// Allowances and rewards
+	AdDuration time.Duration
 
 	// Articles
 
@@ -35,6 +39,7 @@ func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
 	// Accounts
 
 	// Allowances and rewards
+	dependencies.AdDuration = reward.AdDuration
 
 	// Articles
 
@@ -52,6 +57,11 @@ func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (
 	h.Limiter = ratelimit.NewLimiter(pool, h.Clock, config.RateLimit)
 
 	// Allowances and rewards
+	h.Allowances = allowance.NewService(h.Clock, config.Allowance)
+	if h.AdCatalog, err = reward.LoadCatalog(config.Reward.AdDirectory); err != nil {
+		return nil, err
+	}
+	h.Rewards = reward.NewService(pool, h.Allowances, h.AdCatalog, h.Clock, dependencies.AdDuration)
 
 	// Accounts
 	if h.Accounts, err = account.NewService(pool, h.Clock, config.Account); err != nil {

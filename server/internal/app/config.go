@@ -4,8 +4,10 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"pagelark/server/internal/account"
+	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
+	"pagelark/server/internal/reward"
 )
 
 // Config composes the settings of every package. Each field's env tags name its variables.
@@ -20,6 +22,8 @@ type Config struct {
 	// Sync
 
 	// Allowances and rewards
+	Allowance allowance.Config
+	Reward    reward.Config
 
 	// Articles
 

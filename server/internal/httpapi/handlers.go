@@ -7,8 +7,10 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pagelark/server/internal/account"
+	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/ratelimit"
+	"pagelark/server/internal/reward"
 )
 
 // Handlers implements every operation of the contract by calling the subject packages.
@@ -24,6 +26,9 @@ type Handlers struct {
 	// Sync
 
 	// Allowances and rewards
+	Allowances *allowance.Service
+	Rewards    *reward.Service
+	AdCatalog  *reward.Catalog
 
 	// Articles
 
