@@ -172,6 +172,49 @@ paths:
 
   # Articles
 
+  /articles/fetch:
+    post:
+      operationId: fetchArticle
+      summary: Fetches a page anonymously and returns its article. It uses no import.
+      description: >-
+        Fails with `limit_reached`, `rate_limited`, `guest_budget_exhausted`, `timeout` or `upstream_failed`, or with
+        422 and `paywall`, `invalid_url`, `non_public_address`, `page_not_found`, `too_many_redirects`,
+        `page_too_large`, `page_too_complex`, `content_is_pdf`, `scripts_required`, `no_article` or
+        `unsupported_content`.
+      security: [{ userToken: [] }]
+      x-timeout-seconds: 25
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [url]
+              properties:
+                url: { type: string }
+      responses:
+        '200':
+          description: The article.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FetchedArticle'
+        default:
+          $ref: '#/components/responses/Error'
+  /articles/imports/{importId}/commit:
+    post:
+      operationId: commitArticleImport
+      summary: Uses one import for a fetched article. Repeating it has no effect.
+      description: Fails with `limit_reached`, or with `not_found` 7 days after the fetch.
+      security: [{ userToken: [] }]
+      parameters:
+        - { name: importId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204':
+          description: The import is counted.
+        default:
+          $ref: '#/components/responses/Error'
+
   # Companion
 
   # Billing
@@ -315,6 +358,30 @@ components:
         reason: { type: string, enum: [inaccurate, offensive, misleading, other] }
 
     # Articles
+
+    FetchedArticle:
+      type: object
+      required: [importId, url, title, siteName, text, blocks]
+      properties:
+        importId: { type: string, format: uuid }
+        url: { type: string, description: The URL after redirects. }
+        title: { type: string }
+        siteName: { type: string }
+        text: { type: string, description: 'The body as plain text, without the title.' }
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleBlock'
+    ArticleBlock:
+      type: object
+      description: A range of the article's `text`, in UTF-16 offsets; `end` is excluded.
+      required: [kind, start, end]
+      properties:
+        kind: { type: string, enum: [heading, paragraph, listItem, quotation, code, table] }
+        start: { type: integer }
+        end: { type: integer }
+        level: { type: integer, description: "A heading's rank or a list item's depth, from 1." }
+        ordinal: { type: integer, description: The item's number in an ordered list. }
 
     # Companion
 

@@ -17,6 +17,7 @@ func applyStandIns(dependencies *app.Dependencies) {
 	dependencies.AdDuration = 0 // The fake ad ends on demand.
 
 	// Articles
+	dependencies.ArticleAddressPolicy = isPublicOrLoopbackAddress
 
 	// Companion
 

@@ -9,6 +9,7 @@ import (
 
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
+	"pagelark/server/internal/article"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
@@ -26,6 +27,7 @@ type Dependencies struct {
 	AdDuration time.Duration
 
 	// Articles
+	ArticleAddressPolicy article.AddressPolicy
 
 	// Companion
 
@@ -42,6 +44,7 @@ func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
 	dependencies.AdDuration = reward.AdDuration
 
 	// Articles
+	dependencies.ArticleAddressPolicy = article.IsPublicAddress
 
 	// Companion
 
@@ -71,6 +74,7 @@ func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (
 	// Sync
 
 	// Articles
+	h.Articles = article.NewService(pool, h.Clock, article.NewFetcher(dependencies.ArticleAddressPolicy), h.Allowances, h.Limiter)
 
 	// Companion
 

@@ -42,6 +42,15 @@ const (
 
 	Paywall            Code = "paywall"
 	UnsupportedContent Code = "unsupported_content"
+	InvalidURL         Code = "invalid_url"
+	NonPublicAddress   Code = "non_public_address"
+	PageNotFound       Code = "page_not_found"
+	TooManyRedirects   Code = "too_many_redirects"
+	PageTooLarge       Code = "page_too_large"
+	PageTooComplex     Code = "page_too_complex"
+	ContentIsPDF       Code = "content_is_pdf"
+	ScriptsRequired    Code = "scripts_required"
+	NoArticle          Code = "no_article"
 
 	// Billing
 

@@ -40,6 +40,15 @@ var statusByCode = map[apperr.Code]int{
 	// Articles
 	apperr.Paywall:            http.StatusUnprocessableEntity,
 	apperr.UnsupportedContent: http.StatusUnprocessableEntity,
+	apperr.InvalidURL:         http.StatusUnprocessableEntity,
+	apperr.NonPublicAddress:   http.StatusUnprocessableEntity,
+	apperr.PageNotFound:       http.StatusUnprocessableEntity,
+	apperr.TooManyRedirects:   http.StatusUnprocessableEntity,
+	apperr.PageTooLarge:       http.StatusUnprocessableEntity,
+	apperr.PageTooComplex:     http.StatusUnprocessableEntity,
+	apperr.ContentIsPDF:       http.StatusUnprocessableEntity,
+	apperr.ScriptsRequired:    http.StatusUnprocessableEntity,
+	apperr.NoArticle:          http.StatusUnprocessableEntity,
 
 	// Billing
 	apperr.InvalidPurchase: http.StatusUnprocessableEntity,

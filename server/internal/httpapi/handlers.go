@@ -8,6 +8,7 @@ import (
 
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
+	"pagelark/server/internal/article"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
@@ -31,6 +32,7 @@ type Handlers struct {
 	AdCatalog  *reward.Catalog
 
 	// Articles
+	Articles *article.Service
 
 	// Companion
 
