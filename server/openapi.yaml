@@ -217,6 +217,31 @@ paths:
 
   # Companion
 
+  /ai:
+    post:
+      operationId: askCompanion
+      summary: Answers a question about a passage, or summarises it.
+      description: |
+        Reserves one AI message or summary, and refunds it on an error, a timeout, a dropped connection or `noMatch`.
+        One retry with the same `requestId` and body is not charged again; any other reuse gets 409 `conflict`.
+      security: [{ userToken: [] }]
+      x-timeout-seconds: 25
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompanionRequest'
+      responses:
+        '200':
+          description: The answer.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CompanionAnswer'
+        default:
+          $ref: '#/components/responses/Error'
+
   # Billing
 
   # Voices
@@ -384,6 +409,35 @@ components:
         ordinal: { type: integer, description: The item's number in an ordered list. }
 
     # Companion
+
+    CompanionRequest:
+      type: object
+      required: [requestId, documentId, kind, passage]
+      properties:
+        requestId: { type: string, format: uuid }
+        documentId: { type: string, minLength: 1, maxLength: 100 }
+        kind: { type: string, enum: [question, summary] }
+        passage:
+          type: string
+          description: At most 12,000 words and 200,000 bytes of UTF-8. A line break separates paragraphs.
+        question: { type: string, maxLength: 2000, description: Required for a question and absent for a summary. }
+    CompanionAnswer:
+      type: object
+      required: [source, text, quotations, isTruncated]
+      properties:
+        source:
+          type: string
+          enum: [generated, extracted, noMatch]
+          description: A model wrote `text`, or `text` is the quotations joined, or nothing was found.
+        text: { type: string }
+        quotations: { type: array, items: { $ref: '#/components/schemas/CompanionQuotation' } }
+        isTruncated: { type: boolean, description: The model reached its output limit. }
+    CompanionQuotation:
+      type: object
+      required: [text, offset]
+      properties:
+        text: { type: string, description: An exact part of the passage. }
+        offset: { type: integer, description: Its start in the passage in UTF-16 code units. }
 
     # Billing
 

@@ -11,6 +11,7 @@ import (
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/article"
 	"pagelark/server/internal/clock"
+	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
@@ -30,6 +31,7 @@ type Dependencies struct {
 	ArticleAddressPolicy article.AddressPolicy
 
 	// Companion
+	CompanionEngine companion.Engine
 
 	// Billing
 }
@@ -47,6 +49,11 @@ func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
 	dependencies.ArticleAddressPolicy = article.IsPublicAddress
 
 	// Companion
+	companionEngine, err := companion.NewEngine(config.Companion)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	dependencies.CompanionEngine = companionEngine
 
 	// Billing
 
@@ -77,6 +84,7 @@ func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (
 	h.Articles = article.NewService(pool, h.Clock, article.NewFetcher(dependencies.ArticleAddressPolicy), h.Allowances, h.Limiter)
 
 	// Companion
+	h.Companion = companion.NewService(pool, h.Clock, h.Logger, h.Allowances, dependencies.CompanionEngine)
 
 	// Billing
 

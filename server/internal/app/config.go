@@ -5,6 +5,7 @@ import (
 
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
+	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
@@ -28,6 +29,7 @@ type Config struct {
 	// Articles
 
 	// Companion
+	Companion companion.Config
 
 	// Billing
 

@@ -10,6 +10,7 @@ import (
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/article"
 	"pagelark/server/internal/clock"
+	"pagelark/server/internal/companion"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
 )
@@ -35,6 +36,7 @@ type Handlers struct {
 	Articles *article.Service
 
 	// Companion
+	Companion *companion.Service
 
 	// Billing
 
