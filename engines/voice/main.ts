@@ -1,0 +1,4 @@
+import { serveEngine } from '../serveEngine';
+import { createVoiceEngine } from './createVoiceEngine';
+
+serveEngine(createVoiceEngine());

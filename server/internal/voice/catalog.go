@@ -1,0 +1,164 @@
+// Package voice lists the downloadable voices in VOICE_DIRECTORY and opens their files.
+package voice
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"encoding/hex"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"path/filepath"
+	"regexp"
+	"strings"
+
+	"golang.org/x/text/language"
+
+	"pagelark/server/internal/apperr"
+)
+
+// identifierPattern restricts voice ids and engine names, which become parts of URLs and of file names on phones.
+var identifierPattern = regexp.MustCompile(`^[a-z0-9][a-z0-9_-]{0,63}$`)
+
+// Config holds the catalogue's settings.
+type Config struct {
+	// Directory holds ID.json and ID.voice for each voice, and engines/ENGINE.wasm. Without it the catalogue is empty.
+	Directory string `env:"VOICE_DIRECTORY"`
+}
+
+// Manifest is the content of a voice's JSON file.
+type Manifest struct {
+	Name        string `json:"name"`
+	Description string `json:"description"`
+	Language    string `json:"language"`
+	Engine      string `json:"engine"`
+	Licence     string `json:"licence"`
+}
+
+// File is a downloadable file, as it was when the catalogue was loaded.
+type File struct {
+	Path      string
+	SizeBytes int64
+	SHA256    string
+}
+
+// Voice is one entry of the catalogue.
+type Voice struct {
+	Manifest
+	ID   string
+	File File
+}
+
+// Catalog is immutable after LoadCatalog.
+type Catalog struct {
+	// Voices is ordered by id.
+	Voices  []Voice
+	engines map[string]File
+}
+
+// LoadCatalog reads and hashes every voice. A faulty voice is an error, so that the server does not start with it.
+func LoadCatalog(config Config) (*Catalog, error) {
+	catalog := &Catalog{engines: map[string]File{}}
+	if config.Directory == "" {
+		return catalog, nil
+	}
+	entries, err := os.ReadDir(config.Directory)
+	if err != nil {
+		return nil, fmt.Errorf("VOICE_DIRECTORY: %w", err)
+	}
+	for _, entry := range entries {
+		voiceID, isManifest := strings.CutSuffix(entry.Name(), ".json")
+		if !isManifest || strings.HasPrefix(voiceID, ".") {
+			continue
+		}
+		if err := catalog.addVoice(config.Directory, voiceID); err != nil {
+			return nil, fmt.Errorf("VOICE_DIRECTORY: %s: %w", entry.Name(), err)
+		}
+	}
+	return catalog, nil
+}
+
+// FindVoiceFile returns the file of the voice with voiceID.
+func (c *Catalog) FindVoiceFile(voiceID string) (File, error) {
+	for _, voice := range c.Voices {
+		if voice.ID == voiceID {
+			return voice.File, nil
+		}
+	}
+	return File{}, apperr.New(apperr.NotFound, "no voice has the id %q", voiceID)
+}
+
+// FindEngineFile returns the file of an engine that a listed voice uses.
+func (c *Catalog) FindEngineFile(engine string) (File, error) {
+	file, isFound := c.engines[engine]
+	if !isFound {
+		return File{}, apperr.New(apperr.NotFound, "no voice uses the engine %q", engine)
+	}
+	return file, nil
+}
+
+func (c *Catalog) addVoice(directory, voiceID string) error {
+	if !identifierPattern.MatchString(voiceID) {
+		return fmt.Errorf("id %q does not match %s", voiceID, identifierPattern)
+	}
+	manifest, err := readManifest(filepath.Join(directory, voiceID+".json"))
+	if err != nil {
+		return err
+	}
+	file, err := hashFile(filepath.Join(directory, voiceID+".voice"))
+	if err != nil {
+		return err
+	}
+	if _, isLoaded := c.engines[manifest.Engine]; !isLoaded {
+		if c.engines[manifest.Engine], err = hashFile(filepath.Join(directory, "engines", manifest.Engine+".wasm")); err != nil {
+			return err
+		}
+	}
+	c.Voices = append(c.Voices, Voice{Manifest: manifest, ID: voiceID, File: file})
+	return nil
+}
+
+func readManifest(path string) (Manifest, error) {
+	content, err := os.ReadFile(path)
+	if err != nil {
+		return Manifest{}, err
+	}
+	var manifest Manifest
+	// Some editors start a UTF-8 file with a byte order mark.
+	decoder := json.NewDecoder(bytes.NewReader(bytes.TrimPrefix(content, []byte("\ufeff"))))
+	decoder.DisallowUnknownFields()
+	if err := decoder.Decode(&manifest); err != nil {
+		return Manifest{}, err
+	}
+	if manifest.Name == "" || manifest.Licence == "" {
+		return Manifest{}, errors.New("name and licence are required")
+	}
+	if !identifierPattern.MatchString(manifest.Engine) {
+		return Manifest{}, fmt.Errorf("engine %q does not match %s", manifest.Engine, identifierPattern)
+	}
+	tag, err := language.Parse(manifest.Language)
+	if err != nil {
+		return Manifest{}, fmt.Errorf("language %q is not a BCP 47 tag", manifest.Language)
+	}
+	manifest.Language = tag.String()
+	return manifest, nil
+}
+
+func hashFile(path string) (File, error) {
+	content, err := os.Open(path)
+	if err != nil {
+		return File{}, err
+	}
+	defer content.Close()
+	hash := sha256.New()
+	sizeBytes, err := io.Copy(hash, content)
+	if err != nil {
+		return File{}, err
+	}
+	if sizeBytes == 0 {
+		return File{}, fmt.Errorf("%s is empty", path)
+	}
+	return File{Path: path, SizeBytes: sizeBytes, SHA256: hex.EncodeToString(hash.Sum(nil))}, nil
+}

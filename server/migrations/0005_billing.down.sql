@@ -1,0 +1,2 @@
+DROP TABLE apple_notifications;
+DROP TABLE store_purchases;
