@@ -244,7 +244,124 @@ paths:
 
   # Billing
 
+  /billing/stores:
+    get:
+      operationId: listStores
+      summary: Lists the stores whose purchases the server can verify.
+      security: []
+      responses:
+        '200':
+          description: The configured stores.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreList'
+        default:
+          $ref: '#/components/responses/Error'
+  /billing/purchases:
+    post:
+      operationId: submitPurchase
+      summary: Verifies a purchase, ties it to the account and updates the account's entitlement.
+      description: Fails with 422 `invalid_purchase`, 409 `conflict` (another account owns it) or 503 `unavailable`.
+      security:
+        - accountToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseProof'
+      responses:
+        '204':
+          description: The purchase is stored, and the app can finish it.
+        default:
+          $ref: '#/components/responses/Error'
+  /billing/apple/notifications:
+    post:
+      operationId: receiveAppleNotification
+      summary: Receives App Store Server Notifications V2. Apple's signature authenticates them.
+      security: []
+      x-max-body-bytes: 131072
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [signedPayload]
+              properties:
+                signedPayload:
+                  type: string
+      responses:
+        '204':
+          description: The notification is applied, repeated or irrelevant.
+        default:
+          $ref: '#/components/responses/Error'
+
   # Voices
+
+  /voices:
+    get:
+      operationId: listVoices
+      summary: Lists the downloadable voices.
+      security: []
+      responses:
+        '200':
+          description: The catalogue.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceCatalog'
+        default:
+          $ref: '#/components/responses/Error'
+  /voices/{voiceId}/file:
+    get:
+      operationId: downloadVoice
+      summary: Serves a voice's file to a Premium account.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 1800
+      parameters:
+        - name: voiceId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 64
+      responses:
+        '200':
+          description: The file. A request with a `Range` header gets that range, with status 206.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
+  /voice-engines/{engine}/file:
+    get:
+      operationId: downloadVoiceEngine
+      summary: Serves a speech engine to a Premium account.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 1800
+      parameters:
+        - name: engine
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 64
+      responses:
+        '200':
+          description: The file. A request with a `Range` header gets that range, with status 206.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
 
 components:
   securitySchemes:
@@ -441,4 +558,58 @@ components:
 
     # Billing
 
+    StoreList:
+      type: object
+      required: [stores]
+      properties:
+        stores:
+          type: array
+          items:
+            type: string
+    PurchaseProof:
+      type: object
+      required: [store, proof]
+      properties:
+        store:
+          type: string
+          maxLength: 32
+          example: apple
+        proof:
+          type: string
+          description: Apple's signed transaction or Google's purchase token.
+          minLength: 1
+          maxLength: 32768
+
     # Voices
+
+    VoiceCatalog:
+      type: object
+      required: [voices]
+      properties:
+        voices:
+          type: array
+          items:
+            $ref: '#/components/schemas/Voice'
+    Voice:
+      type: object
+      required: [id, name, description, language, engine, licence, sizeBytes, sha256]
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        language:
+          type: string
+          description: A BCP 47 tag.
+        engine:
+          type: string
+          description: The engine that speaks this voice. The app lists only the voices of engines that it knows.
+        licence:
+          type: string
+        sizeBytes:
+          type: integer
+          format: int64
+        sha256:
+          type: string

@@ -22,4 +22,5 @@ func applyStandIns(dependencies *app.Dependencies) {
 	// Companion
 
 	// Billing
+	dependencies.PurchaseVerifiers[fakeStore] = fakeVerifier{clock: dependencies.Clock}
 }

@@ -10,11 +10,13 @@ import (
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/article"
+	"pagelark/server/internal/billing"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
+	"pagelark/server/internal/voice"
 )
 
 // Dependencies holds what the dev server and tests replace with stand-ins. No environment variable selects one.
@@ -34,6 +36,7 @@ type Dependencies struct {
 	CompanionEngine companion.Engine
 
 	// Billing
+	PurchaseVerifiers billing.Verifiers
 }
 
 // NewDependencies returns the production dependencies.
@@ -56,6 +59,11 @@ func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
 	dependencies.CompanionEngine = companionEngine
 
 	// Billing
+	verifiers, err := billing.NewVerifiers(config.Billing, dependencies.Clock)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	dependencies.PurchaseVerifiers = verifiers
 
 	return dependencies, nil
 }
@@ -87,8 +95,12 @@ func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (
 	h.Companion = companion.NewService(pool, h.Clock, h.Logger, h.Allowances, dependencies.CompanionEngine)
 
 	// Billing
+	h.Billing = billing.NewService(pool, h.Clock, dependencies.PurchaseVerifiers)
 
 	// Voices
+	if h.Voices, err = voice.LoadCatalog(config.Voice); err != nil {
+		return nil, err
+	}
 
 	return h, nil
 }

@@ -5,10 +5,12 @@ import (
 
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
+	"pagelark/server/internal/billing"
 	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
+	"pagelark/server/internal/voice"
 )
 
 // Config composes the settings of every package. Each field's env tags name its variables.
@@ -32,8 +34,10 @@ type Config struct {
 	Companion companion.Config
 
 	// Billing
+	Billing billing.Config
 
 	// Voices
+	Voice voice.Config
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.

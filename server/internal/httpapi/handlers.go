@@ -9,10 +9,12 @@ import (
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/article"
+	"pagelark/server/internal/billing"
 	"pagelark/server/internal/clock"
 	"pagelark/server/internal/companion"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
+	"pagelark/server/internal/voice"
 )
 
 // Handlers implements every operation of the contract by calling the subject packages.
@@ -39,6 +41,8 @@ type Handlers struct {
 	Companion *companion.Service
 
 	// Billing
+	Billing *billing.Service
 
 	// Voices
+	Voices *voice.Catalog
 }
