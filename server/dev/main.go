@@ -1,4 +1,5 @@
-// Command dev serves the API with stand-ins, for development and browser tests. It is not part of a release.
+// Command dev serves the API with stand-ins, for development and browser tests. With the argument "worker", it runs
+// the periodic jobs. It is not part of a release.
 package main
 
 import (
@@ -8,14 +9,12 @@ import (
 	"maps"
 	"net/http"
 	"os"
-	"os/signal"
-	"syscall"
+	"slices"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/go-chi/cors"
 
 	"pagelark/server/internal/app"
-	"pagelark/server/internal/database"
 	"pagelark/server/internal/httpapi"
 )
 
@@ -28,45 +27,47 @@ var allowPreview = cors.Handler(cors.Options{
 	MaxAge:         3600,
 })
 
+var devMailbox = &mailbox{}
+
 func main() {
-	if err := runDevServer(); err != nil {
+	command := runDevAPI
+	if slices.Contains(os.Args[1:], "worker") {
+		command = app.RunWorker
+	}
+	if err := runWithStandIns(command); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runDevServer() error {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	defer stop()
-	logger := slog.New(slog.NewTextHandler(os.Stdout, nil))
-
+func runWithStandIns(command app.Command) error {
 	environment := maps.Clone(defaultEnvironment)
 	maps.Copy(environment, env.ToMap(os.Environ()))
 	config, err := app.ParseConfig(environment)
 	if err != nil {
 		return err
 	}
-	dependencies, err := app.NewDependencies(config, logger)
+	dependencies, err := app.NewDependencies(config, slog.New(slog.NewTextHandler(os.Stdout, nil)))
 	if err != nil {
 		return err
 	}
 	applyStandIns(&dependencies)
+	if err := createDatabase(context.Background(), config.DatabaseURL); err != nil {
+		return err
+	}
+	return app.RunCommand(command, config, dependencies)
+}
 
-	if err := createDatabase(ctx, config.DatabaseURL); err != nil {
-		return err
-	}
-	pool, err := database.Open(ctx, config.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer pool.Close()
-	handlers, err := app.NewHandlers(pool, config, dependencies)
-	if err != nil {
+func runDevAPI(ctx context.Context, handlers *httpapi.Handlers, config app.Config) error {
+	if err := createTestLogins(ctx, handlers.Accounts); err != nil {
 		return err
 	}
 	router, err := httpapi.NewRouter(handlers, config.HTTP)
 	if err != nil {
 		return err
 	}
-	return app.Serve(ctx, config.HTTP.Port, allowPreview(router), logger)
+	routes := http.NewServeMux()
+	routes.Handle("/", router)
+	routes.Handle("GET /dev/mail", devMailbox)
+	return app.Serve(ctx, handlers, config.HTTP.Port, allowPreview(routes))
 }

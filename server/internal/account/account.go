@@ -14,6 +14,7 @@ import (
 // Config holds the settings for accounts.
 type Config struct {
 	TokenSecret string `env:"TOKEN_SECRET"`
+	BcryptCost  int    `env:"BCRYPT_COST" envDefault:"12"`
 }
 
 // User is the owner of a request: a guest or an account.
@@ -24,9 +25,10 @@ type User struct {
 
 // Service creates and authenticates users.
 type Service struct {
-	pool   *pgxpool.Pool
-	clock  clock.Clock
-	secret []byte
+	pool       *pgxpool.Pool
+	clock      clock.Clock
+	secret     []byte
+	bcryptCost int
 }
 
 // NewService returns an error when config.TokenSecret is weak.
@@ -34,7 +36,7 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, config Config) (*Service,
 	if err := validateSecret(config.TokenSecret); err != nil {
 		return nil, err
 	}
-	return &Service{pool: pool, clock: clock, secret: []byte(config.TokenSecret)}, nil
+	return &Service{pool: pool, clock: clock, secret: []byte(config.TokenSecret), bcryptCost: config.BcryptCost}, nil
 }
 
 // CreateGuest adds a guest and returns its token.

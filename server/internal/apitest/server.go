@@ -44,6 +44,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		"DATABASE_URL":   server.Pool.Config().ConnString(),
 		"TOKEN_SECRET":   "pagelark-test-secret-0123456789-abcdef",
 		"FILE_DIRECTORY": t.TempDir(),
+		"BCRYPT_COST":    "4",
 	})
 	require.NoError(t, err)
 	dependencies, err := app.NewDependencies(config, slog.New(slog.NewTextHandler(&server.log, nil)))
@@ -58,6 +59,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	router, err := httpapi.NewRouter(server.Handlers, config.HTTP)
 	require.NoError(t, err)
 
+	go server.Handlers.Changes.Listen(t.Context())
 	httpServer := httptest.NewUnstartedServer(nil)
 	httpServer.Config = app.NewHTTPServer(router, dependencies.Logger)
 	httpServer.Start()

@@ -7,6 +7,8 @@ import (
 	"net"
 	"net/http"
 	"time"
+
+	"pagelark/server/internal/httpapi"
 )
 
 const (
@@ -33,14 +35,15 @@ func NewHTTPServer(handler http.Handler, logger *slog.Logger) *http.Server {
 }
 
 // Serve listens on every interface until ctx ends, then waits for the requests in progress.
-func Serve(ctx context.Context, port int, handler http.Handler, logger *slog.Logger) error {
+func Serve(ctx context.Context, handlers *httpapi.Handlers, port int, router http.Handler) error {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", port))
 	if err != nil {
 		return fmt.Errorf("listen on PORT %d: %w", port, err)
 	}
-	logger.InfoContext(ctx, "listening", "port", listener.Addr().(*net.TCPAddr).Port)
+	handlers.Logger.InfoContext(ctx, "listening", "port", listener.Addr().(*net.TCPAddr).Port)
 
-	server := NewHTTPServer(handler, logger)
+	go handlers.Changes.Listen(ctx)
+	server := NewHTTPServer(router, handlers.Logger)
 	failed := make(chan error, 1)
 	go func() { failed <- server.Serve(listener) }()
 	select {

@@ -70,7 +70,11 @@ func (h *Handlers) authorize(w http.ResponseWriter, r *http.Request, access Acce
 	return context.WithValue(r.Context(), userKey{}, user), nil
 }
 
+// getBearerToken also reads a WebSocket's subprotocols, the only header that the standard WebSocket API can set.
 func getBearerToken(r *http.Request) string {
+	if token, ok := strings.CutPrefix(r.Header.Get("Sec-WebSocket-Protocol"), changesProtocol+","); ok {
+		return strings.TrimSpace(token)
+	}
 	return strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer ")
 }
 
