@@ -49,8 +49,216 @@ paths:
                 $ref: '#/components/schemas/GuestToken'
         default:
           $ref: '#/components/responses/Error'
+  /auth/register:
+    post:
+      operationId: register
+      summary: Creates an account. An email in use gets 409 `conflict`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Credentials'
+      responses:
+        '200':
+          description: The new account.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountSession'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Signs in. An unknown email and a wrong password both get 403 `invalid_credentials`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Credentials'
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountSession'
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset-code:
+    post:
+      operationId: requestResetCode
+      summary: Mails a password reset code, if an account has the email.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResetCodeRequest'
+      responses:
+        '204':
+          description: The same response whether or not the account exists.
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Sets a password with a reset code, revokes every earlier token and signs in.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordReset'
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AccountSession'
+        default:
+          $ref: '#/components/responses/Error'
+  /account:
+    delete:
+      operationId: deleteAccount
+      summary: Rejects the account's tokens and schedules the removal of its data.
+      security:
+        - accountToken: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletion'
+      responses:
+        '204':
+          description: The account is deleted.
+        default:
+          $ref: '#/components/responses/Error'
 
   # Sync
+
+  /sync/push:
+    post:
+      operationId: pushRecords
+      summary: Stores records, last write wins. Repeating a push changes nothing.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 30
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+      responses:
+        '200':
+          description: The batch is committed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResult'
+        default:
+          $ref: '#/components/responses/Error'
+  /sync/pull:
+    get:
+      operationId: pullRecords
+      summary: Returns the records written after a cursor. A stale cursor gets 409 `conflict`.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 30
+      parameters:
+        - name: since
+          in: query
+          description: The cursor of the previous page. Without it, the first page is returned.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: string
+            maxLength: 100
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PullPage'
+        default:
+          $ref: '#/components/responses/Error'
+  /sync/changes:
+    get:
+      operationId: watchChanges
+      summary: Opens a WebSocket that sends `changed` on connecting and after each write to the account.
+      security:
+        - accountToken: []
+      description: The client offers two subprotocols, `pagelark.changes` and then its token.
+      x-timeout-seconds: 0
+      responses:
+        '101':
+          description: The socket is open.
+        default:
+          $ref: '#/components/responses/Error'
+  /files/{documentId}/{kind}:
+    parameters:
+      - name: documentId
+        in: path
+        required: true
+        schema:
+          type: string
+          pattern: '^[\w-]{1,100}$'
+      - name: kind
+        in: path
+        required: true
+        schema:
+          $ref: '#/components/schemas/FileKind'
+    put:
+      operationId: uploadFile
+      summary: Stores a file of a pushed document, and announces it in the `file` collection.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 3600
+      x-max-body-bytes: 262144000
+      parameters:
+        - name: sha256
+          in: query
+          required: true
+          schema:
+            type: string
+            pattern: '^[0-9a-f]{64}$'
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        '204':
+          description: The file is on disk and matches `sha256`.
+        default:
+          $ref: '#/components/responses/Error'
+    get:
+      operationId: downloadFile
+      summary: Returns a file. Supports ranges; the ETag is its SHA-256.
+      security:
+        - accountToken: []
+      x-timeout-seconds: 3600
+      responses:
+        '200':
+          description: The file.
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
 
   # Allowances and rewards
 
@@ -401,8 +609,128 @@ components:
       properties:
         token:
           type: string
+    Email:
+      type: string
+      description: Case and surrounding spaces are ignored.
+      maxLength: 254
+    Password:
+      type: string
+      description: At most 72 bytes of UTF-8. A new password has at least 8 characters.
+    Credentials:
+      type: object
+      required: [email, password]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        password:
+          $ref: '#/components/schemas/Password'
+        guestToken:
+          type: string
+          description: The device's guest, whose usage and grants merge into the account.
+    ResetCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+    PasswordReset:
+      allOf:
+        - $ref: '#/components/schemas/Credentials'
+        - type: object
+          required: [code]
+          properties:
+            code:
+              type: string
+              pattern: '^[0-9]{8}$'
+    AccountDeletion:
+      type: object
+      required: [password]
+      properties:
+        password:
+          $ref: '#/components/schemas/Password'
+    AccountSession:
+      type: object
+      required: [accountId, email, token]
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        email:
+          type: string
+        token:
+          type: string
 
     # Sync
+
+    FileKind:
+      type: string
+      enum: [pdf, text, cover]
+    SyncRecord:
+      type: object
+      x-go-type: cloudsync.Record
+      x-go-type-import:
+        path: pagelark/server/internal/cloudsync
+      required: [collection, id, updatedAt, deleted, data]
+      properties:
+        collection:
+          type: string
+          pattern: '^[a-zA-Z]{1,40}$'
+        id:
+          type: string
+          pattern: '^[!-~]{1,200}$'
+        updatedAt:
+          type: integer
+          format: int64
+          minimum: 0
+          description: Milliseconds since 1970, on the server's clock.
+        deleted:
+          type: boolean
+        data:
+          type: object
+          additionalProperties: true
+          description: The record's other fields, at most 256 KB.
+    PushRequest:
+      type: object
+      required: [deviceId, records]
+      properties:
+        deviceId:
+          type: string
+          pattern: '^[\w-]{1,64}$'
+        records:
+          type: array
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/SyncRecord'
+    PushResult:
+      type: object
+      required: [corrections, previousCursor, cursor]
+      properties:
+        corrections:
+          type: array
+          description: The stored version of each record that lost, was clamped or was already stored.
+          items:
+            $ref: '#/components/schemas/SyncRecord'
+        previousCursor:
+          type: string
+          description: A device that holds this cursor may replace it with `cursor`, and so skip its own writes.
+        cursor:
+          type: string
+    PullPage:
+      type: object
+      required: [records, cursor, hasMore, serverTime]
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncRecord'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        serverTime:
+          type: integer
+          format: int64
+          description: Milliseconds since 1970.
 
     # Allowances and rewards
 

@@ -7,11 +7,15 @@ var defaultEnvironment = map[string]string{
 	"DATABASE_URL":          "postgres://postgres@localhost:5432/pagelark?sslmode=disable",
 	"TOKEN_SECRET":          "pagelark-development-secret-0123456789",
 	"RATE_LIMIT_MULTIPLIER": "1000",
+	"BCRYPT_COST":           "6",
+	"FILE_DIRECTORY":        "data/files",
+	"REDIS_URL":             "redis://localhost:6379",
 }
 
 // applyStandIns replaces the production dependencies that a development machine lacks.
 func applyStandIns(dependencies *app.Dependencies) {
 	// Accounts
+	dependencies.Mailer = devMailbox
 
 	// Allowances and rewards
 	dependencies.AdDuration = 0 // The fake ad ends on demand.

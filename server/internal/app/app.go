@@ -11,9 +11,12 @@ import (
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/article"
 	"pagelark/server/internal/billing"
+	"pagelark/server/internal/blob"
 	"pagelark/server/internal/clock"
+	"pagelark/server/internal/cloudsync"
 	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
+	"pagelark/server/internal/mail"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
 	"pagelark/server/internal/voice"
@@ -25,6 +28,7 @@ type Dependencies struct {
 	Logger *slog.Logger
 
 	// Accounts
+	Mailer mail.Sender // nil without SMTP_HOST
 
 	// Allowances and rewards
 	AdDuration time.Duration
@@ -44,6 +48,11 @@ func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
 	dependencies := Dependencies{Clock: clock.System{}, Logger: logger}
 
 	// Accounts
+	mailer, err := mail.NewSender(config.Mail)
+	if err != nil {
+		return Dependencies{}, err
+	}
+	dependencies.Mailer = mailer
 
 	// Allowances and rewards
 	dependencies.AdDuration = reward.AdDuration
@@ -82,11 +91,18 @@ func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (
 	h.Rewards = reward.NewService(pool, h.Allowances, h.AdCatalog, h.Clock, dependencies.AdDuration)
 
 	// Accounts
+	h.Mailer = dependencies.Mailer
 	if h.Accounts, err = account.NewService(pool, h.Clock, config.Account); err != nil {
 		return nil, err
 	}
 
 	// Sync
+	blobs, err := blob.NewStore(config.Blob)
+	if err != nil {
+		return nil, err
+	}
+	h.Sync = cloudsync.NewService(pool, h.Clock, blobs, config.Sync)
+	h.Changes = cloudsync.NewNotifier(pool.Config().ConnConfig, h.Logger)
 
 	// Articles
 	h.Articles = article.NewService(pool, h.Clock, article.NewFetcher(dependencies.ArticleAddressPolicy), h.Allowances, h.Limiter)

@@ -6,11 +6,15 @@ import (
 	"pagelark/server/internal/account"
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/billing"
+	"pagelark/server/internal/blob"
+	"pagelark/server/internal/cloudsync"
 	"pagelark/server/internal/companion"
 	"pagelark/server/internal/httpapi"
+	"pagelark/server/internal/mail"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
 	"pagelark/server/internal/voice"
+	"pagelark/server/internal/worker"
 )
 
 // Config composes the settings of every package. Each field's env tags name its variables.
@@ -18,11 +22,15 @@ type Config struct {
 	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
 	HTTP        httpapi.Config
 	RateLimit   ratelimit.Config
+	Worker      worker.Config
 
 	// Accounts
 	Account account.Config
+	Mail    mail.Config
 
 	// Sync
+	Blob blob.Config
+	Sync cloudsync.Config
 
 	// Allowances and rewards
 	Allowance allowance.Config

@@ -11,7 +11,9 @@ import (
 	"pagelark/server/internal/article"
 	"pagelark/server/internal/billing"
 	"pagelark/server/internal/clock"
+	"pagelark/server/internal/cloudsync"
 	"pagelark/server/internal/companion"
+	"pagelark/server/internal/mail"
 	"pagelark/server/internal/ratelimit"
 	"pagelark/server/internal/reward"
 	"pagelark/server/internal/voice"
@@ -26,8 +28,11 @@ type Handlers struct {
 
 	// Accounts
 	Accounts *account.Service
+	Mailer   mail.Sender
 
 	// Sync
+	Sync    *cloudsync.Service
+	Changes *cloudsync.Notifier
 
 	// Allowances and rewards
 	Allowances *allowance.Service
