@@ -22,5 +22,7 @@ func ListJobs(h *httpapi.Handlers) []worker.Job {
 		{Name: "sweep rewards", Interval: time.Hour, Run: func(ctx context.Context) error {
 			return reward.Sweep(ctx, h.Pool, h.Clock.Now())
 		}},
+		{Name: "recheck Google purchases", Interval: time.Minute, Run: h.Billing.RecheckGooglePurchases},
+		{Name: "prune billing records", Interval: 24 * time.Hour, Run: h.Billing.PruneRecords},
 	}
 }
