@@ -6,7 +6,7 @@ import { createId } from '../services/ids';
 import { getServices } from '../services/Services';
 
 /** The longest that one request may take before the engine counts as hung. */
-const REQUEST_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_SECONDS = 60;
 /** The page's ready message settles this request id. */
 const READY_REQUEST_ID = 0;
 
@@ -59,9 +59,14 @@ export async function connectEngine<Methods extends EngineMethods>(
 
   function waitForReply(id: number): Promise<unknown> {
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => stopEngine(`request ${id} exceeded ${REQUEST_TIMEOUT_MS} ms`), REQUEST_TIMEOUT_MS);
+      // Counting ticks leaves out the time for which the system suspends the app, and the engine with it.
+      let elapsedSeconds = 0;
+      const timer = setInterval(() => {
+        if (++elapsedSeconds >= REQUEST_TIMEOUT_SECONDS)
+          stopEngine(`request ${id} exceeded ${REQUEST_TIMEOUT_SECONDS} s`);
+      }, 1000);
       pendingRequests.set(id, (reply) => {
-        clearTimeout(timer);
+        clearInterval(timer);
         pendingRequests.delete(id);
         if (reply instanceof Error) reject(reply);
         else if ('error' in reply) reject(new Error(reply.error));

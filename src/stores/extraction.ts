@@ -38,3 +38,12 @@ export function useExtractionState(documentId: string): ExtractionState {
   const progress = useRunningExtraction((running) => (running.documentId === documentId ? running.progress : null));
   return { status, progress };
 }
+
+/** Stops a pending extraction and discards its partial text. `retryExtraction` starts it again. */
+export async function cancelExtraction(documentId: string): Promise<void> {
+  if (!extractionOutcomes.get(documentId)) await extractionOutcomes.putRows([{ id: documentId, outcome: 'cancelled' }]);
+}
+
+export function retryExtraction(documentId: string): Promise<void> {
+  return extractionOutcomes.removeRows([documentId]);
+}

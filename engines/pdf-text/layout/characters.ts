@@ -1,0 +1,46 @@
+import type { Characters } from './types';
+
+export function allocateCharacters(capacity: number): Characters {
+  return {
+    count: 0,
+    codePoints: new Uint32Array(capacity),
+    lefts: new Float32Array(capacity),
+    rights: new Float32Array(capacity),
+    baselines: new Float32Array(capacity),
+    hasSpaceBefore: new Uint8Array(capacity),
+    styles: [],
+  };
+}
+
+/** Han, kana and their punctuation: the scripts written without spaces between words. */
+export function isUnspacedScript(codePoint: number): boolean {
+  return (
+    codePoint >= 0x2e80 &&
+    ((codePoint <= 0x9fff && (codePoint < 0x3130 || codePoint > 0x318f)) ||
+      (codePoint >= 0xf900 && codePoint <= 0xfaff) ||
+      (codePoint >= 0xfe10 && codePoint <= 0xfe4f) ||
+      (codePoint >= 0xff00 && codePoint <= 0xff9f) ||
+      (codePoint >= 0x20000 && codePoint <= 0x3ffff))
+  );
+}
+
+export function isHangul(codePoint: number): boolean {
+  return codePoint >= 0xac00 && codePoint <= 0xd7af;
+}
+
+/** Hebrew, Arabic and their neighbours, with their presentation forms. */
+export function isRightToLeft(codePoint: number): boolean {
+  return (
+    codePoint >= 0x590 &&
+    (codePoint <= 0x8ff || (codePoint >= 0xfb1d && codePoint <= 0xfdff) || (codePoint >= 0xfe70 && codePoint <= 0xfefc))
+  );
+}
+
+export function countCharacters({ codePoints, count }: Characters, predicate: (codePoint: number) => boolean): number {
+  let matchCount = 0;
+  for (let index = 0; index < count; index++) {
+    const codePoint = codePoints[index]!;
+    if (codePoint > 0x7f && predicate(codePoint)) matchCount++;
+  }
+  return matchCount;
+}

@@ -1,0 +1,118 @@
+import { MAX_BASELINE_SHIFT_EMS, MAX_WORD_GAP_EMS, MIN_DROP_CAP_RATIO } from './fragments';
+import type { Fragment } from './fragments';
+import { MARKER_ONLY } from './patterns';
+import type { Characters } from './types';
+
+/** The farthest that a list marker or a section number stands from its text. */
+const MAX_MARKER_GAP_EMS = 4;
+const MAX_MARKER_LENGTH = 8;
+/** A justified space is wider than this only between lines that span it. */
+const WIDE_GAP_EMS = 2.5;
+/** A gutter is followed for this distance up and down. */
+const GUTTER_SEARCH_EMS = 7;
+const ALIGNMENT_TOLERANCE_EMS = 0.08;
+/** Bounds the work for each fragment on a page with thousands in a row, such as a map. */
+const MAX_SEARCH_COUNT = 200;
+
+/** Groups the fragments of one direction into lines, each from left to right. */
+export function joinFragments(fragments: Fragment[], characters: Characters): Fragment[][] {
+  const sorted = [...fragments].sort((first, second) => first.baseline - second.baseline);
+  const nextFragments = new Map<Fragment, Fragment>();
+  const followers = new Set<Fragment>();
+  sorted.forEach((fragment, index) => {
+    const next = findRightNeighbor(sorted, index);
+    if (!next || followers.has(next) || !isSameLine(sorted, index, next, characters)) return;
+    nextFragments.set(fragment, next);
+    followers.add(next);
+  });
+
+  const lines: Fragment[][] = [];
+  for (const first of sorted) {
+    if (followers.has(first)) continue;
+    const line = [first];
+    for (let next = nextFragments.get(first); next; next = nextFragments.get(next)) line.push(next);
+    lines.push(line);
+  }
+  return lines;
+}
+
+function findRightNeighbor(sorted: Fragment[], index: number): Fragment | undefined {
+  const fragment = sorted[index]!;
+  let nearest: Fragment | undefined;
+  for (let step = -1; step <= 1; step += 2) {
+    for (let offset = 1; offset <= MAX_SEARCH_COUNT; offset++) {
+      const other = sorted[index + step * offset];
+      if (!other) break;
+      const shift = Math.abs(other.baseline - fragment.baseline);
+      if (shift > fragment.fontSize) break;
+      if (shift > MAX_BASELINE_SHIFT_EMS * Math.max(fragment.fontSize, other.fontSize)) continue;
+      if (other.left <= fragment.left || other.left < fragment.right - 0.5 * fragment.fontSize) continue;
+      if (!nearest || other.left < nearest.left) nearest = other;
+    }
+  }
+  return nearest;
+}
+
+function isSameLine(sorted: Fragment[], index: number, next: Fragment, characters: Characters): boolean {
+  const fragment = sorted[index]!;
+  const length = fragment.end - fragment.start;
+  const em = Math.max(fragment.fontSize, next.fontSize);
+  const gapEms = (next.left - fragment.right) / em;
+  const isDrawnInOrder = next.start === fragment.end || fragment.start === next.end;
+  if (length <= 2 && fragment.fontSize > MIN_DROP_CAP_RATIO * next.fontSize) return false;
+  if (gapEms < (isDrawnInOrder ? MAX_WORD_GAP_EMS : 0.45)) return true;
+
+  if (length <= MAX_MARKER_LENGTH && gapEms < MAX_MARKER_GAP_EMS && next.end - next.start > 2) {
+    const text = String.fromCodePoint(...characters.codePoints.subarray(fragment.start, fragment.end));
+    const firstCode = characters.codePoints[next.start]!;
+    const isNumberPair =
+      /\d$/.test(text) && (firstCode < 0x41 ? !/["'([]/.test(String.fromCharCode(firstCode)) : !isDrawnInOrder);
+    if (MARKER_ONLY.test(text) && !isNumberPair) return true;
+  }
+  if (Math.abs(next.baseline - fragment.baseline) > 0.2 * em && gapEms > 1.5) return false;
+  return (isDrawnInOrder || gapEms < 1) && !isGutter(sorted, index, next, em);
+}
+
+/** Whether the gap between two fragments belongs to a channel of white space between columns or table cells. */
+function isGutter(sorted: Fragment[], index: number, next: Fragment, em: number): boolean {
+  const fragment = sorted[index]!;
+  const tolerance = ALIGNMENT_TOLERANCE_EMS * em;
+  let left = fragment.right;
+  let right = next.left;
+  const leftEdges = [left];
+  const rightEdges = [right];
+  let isSpanned = false;
+
+  for (let step = -1; step <= 1; step += 2) {
+    for (let offset = 1; offset <= MAX_SEARCH_COUNT; offset++) {
+      const other = sorted[index + step * offset];
+      if (!other) break;
+      const distanceEms = Math.abs(other.baseline - fragment.baseline) / em;
+      if (distanceEms > GUTTER_SEARCH_EMS) break;
+      if (distanceEms < MAX_BASELINE_SHIFT_EMS || other.right < fragment.left || other.left > next.right) continue;
+      const spaceOnLeft = other.left - left;
+      const spaceOnRight = right - other.right;
+      if (Math.max(spaceOnLeft, spaceOnRight) < MAX_WORD_GAP_EMS * em) {
+        isSpanned ||= distanceEms < 2;
+        break;
+      }
+      if (spaceOnRight > spaceOnLeft) {
+        left = Math.max(left, other.right);
+        leftEdges.push(other.right);
+      } else {
+        right = Math.min(right, other.left);
+        rightEdges.push(other.left);
+      }
+    }
+  }
+
+  const widthEms = (right - left) / em;
+  const rowCount = Math.min(leftEdges.length, rightEdges.length);
+  const alignedCount = Math.max(
+    leftEdges.filter((edge) => left - edge < tolerance).length,
+    rightEdges.filter((edge) => edge - right < tolerance).length,
+  );
+  if (rowCount >= 2 && (alignedCount >= 3 || (alignedCount === 2 && widthEms > 1.5))) return true;
+  if (rowCount >= 4 && widthEms > 1.2) return true;
+  return next.left - fragment.right > WIDE_GAP_EMS * em && !isSpanned;
+}

@@ -1,0 +1,99 @@
+import type { BlockKind } from '../../../src/domain/readingText/format';
+import { isUnspacedScript } from './characters';
+import { getBounds, getWidth } from './geometry';
+import { BULLET_START, endsSentence, LIST_ITEM_START, LOWERCASE_START } from './patterns';
+import type { Block, Line, Rectangle } from './types';
+
+const DEFAULT_LEADING_EMS = 1.3;
+/** Baselines further apart than this multiple of the usual leading have paragraph spacing between them. */
+const PARAGRAPH_SPACING_RATIO = 1.18;
+const MIN_INDENT_EMS = 0.6;
+/** A line narrower than this share of its column was ended on purpose, even without punctuation. */
+const SHORT_LINE_SHARE = 0.7;
+
+export function createBlock(kind: BlockKind, lines: Line[], column?: Rectangle): Block {
+  const { left, top, right, bottom } = getBounds(lines);
+  const { fontSize } = lines[lines.length >> 1]!;
+  return {
+    left,
+    top,
+    right,
+    bottom,
+    kind,
+    lines,
+    fontSize,
+    columnLeft: column?.left ?? left,
+    columnRight: column?.right ?? right,
+  };
+}
+
+/** Returns the usual distance between baselines, in ems: the lower quartile, since paragraph spacing only adds. */
+export function measureLeading(stacks: Line[][], fallbackEms = DEFAULT_LEADING_EMS): number {
+  const distances: number[] = [];
+  for (const stack of stacks) {
+    for (let index = 1; index < stack.length; index++) {
+      const above = stack[index - 1]!;
+      if (!endsSentence(above.text)) distances.push((stack[index]!.baseline - above.baseline) / above.fontSize);
+    }
+  }
+  if (distances.length < 2) return fallbackEms;
+  return Math.max(1, distances.sort((first, second) => first - second)[distances.length >> 2]!);
+}
+
+export function splitParagraphs(stack: Line[], pageLeadingEms: number): Block[] {
+  const column = getBounds(stack);
+  const leadingEms = measureLeading([stack], pageLeadingEms);
+  const blocks: Block[] = [];
+  let start = 0;
+  for (let index = 1; index <= stack.length; index++) {
+    if (index < stack.length && !startsParagraph(stack, start, index, column, leadingEms)) continue;
+    blocks.push(createBlock('paragraph', stack.slice(start, index), column));
+    start = index;
+  }
+  return blocks;
+}
+
+/** Whether the first word of `next` would have fitted at the end of `line`, with room to spare. */
+export function hasRoomForWord(line: Line, next: Line, columnRight: number): boolean {
+  const spaceOffset = next.text.indexOf(' ');
+  const wordLength = isUnspacedScript(next.text.charCodeAt(0)) ? 1 : spaceOffset < 0 ? next.text.length : spaceOffset;
+  const wordWidth = Math.abs(next.edges[2 * wordLength - 1]! - next.edges[0]!);
+  return line.right + wordWidth + line.fontSize < columnRight;
+}
+
+function startsParagraph(stack: Line[], start: number, index: number, column: Rectangle, leadingEms: number): boolean {
+  const line = stack[index]!;
+  const above = stack[index - 1]!;
+  const em = line.fontSize;
+  const distanceEms = (line.baseline - above.baseline) / Math.max(em, above.fontSize);
+  if (distanceEms > PARAGRAPH_SPACING_RATIO * leadingEms + 0.02) return true;
+  if (line.isMonospace && above.isMonospace && isCodeStack(stack, start, index)) return false;
+  if (line.hasDropCap || BULLET_START.test(line.text)) return true;
+
+  const isAfterSentence = endsSentence(above.text);
+  const isAfterShortLine = hasRoomForWord(above, line, column.right);
+  const isInList = LIST_ITEM_START.test(stack[start]!.text);
+  if (LIST_ITEM_START.test(line.text) && (isAfterSentence || isAfterShortLine || isInList)) return true;
+  if (line.isBold !== above.isBold || line.isMonospace !== above.isMonospace) {
+    if (isAfterShortLine || (line.isBold && isAfterSentence)) return true;
+  }
+  if (LOWERCASE_START.test(line.text) && !(isAfterSentence && isAfterShortLine)) return false;
+
+  const indentEms = (line.left - above.left) / em;
+  const isCentred = Math.abs(indentEms) > 0.2 && Math.abs(line.left + line.right - above.left - above.right) < 0.5 * em;
+  if (isCentred) return isAfterSentence && isAfterShortLine;
+  const isSecondLine = index === start + 1;
+  if (indentEms < -MIN_INDENT_EMS && !isSecondLine) return isAfterSentence || isAfterShortLine;
+  if (indentEms > MIN_INDENT_EMS && isAfterSentence) {
+    const isHanging = isSecondLine && (isInList || Math.abs((stack[index + 1]?.left ?? 0) - line.left) < 0.2 * em);
+    if (!isHanging) return true;
+  }
+  if (!isAfterShortLine) return false;
+  if (isAfterSentence) return true;
+  return getWidth(above) < SHORT_LINE_SHARE * getWidth(column) && isSecondLine && !/[,;-]$/.test(above.text);
+}
+
+/** A document typed wholly in a monospaced font has prose, not code, in it. */
+function isCodeStack(stack: Line[], start: number, index: number): boolean {
+  return !endsSentence(stack[index - 1]!.text) || stack[start]!.text.length < 40;
+}

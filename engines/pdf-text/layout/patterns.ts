@@ -1,0 +1,21 @@
+/** Text patterns that several layout stages share. */
+
+// Word processors draw bullets from symbol fonts, which map them to the private use area.
+const BULLET = '[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤✓✔❖❑\\uE000-\\uF8FF]';
+const DASH = '[-–—*]';
+const ORDINAL = '(?:\\d{1,3}|[a-zA-Z]|[ivx]{2,5}|[IVX]{2,5})';
+const ENUMERATOR = `(?:\\(?${ORDINAL}\\)|${ORDINAL}\\.|\\[\\d{1,3}\\])`;
+
+export const BULLET_START = new RegExp(`^${BULLET}`);
+export const LIST_ITEM_START = new RegExp(`^(?:${BULLET}|(?:${DASH}|${ENUMERATOR}) )`);
+/** A list marker, a section number or a footnote number, and nothing else. */
+export const MARKER_ONLY = new RegExp(`^(?:${BULLET}|${DASH}|o|${ENUMERATOR}|[A-Z\\d]\\d{0,2}(?:\\.\\d{1,2})*\\.?)$`);
+
+/** The end of a sentence or of a clause that introduces something, with closing quotes and a footnote mark. */
+export const SENTENCE_END = /[.!?:…。！？：؟।][\s"'’”»)\]」』）]*(?:[\d⁰¹²³⁴-⁹*†]{1,3}|\[[\d,– -]+\])?$/;
+export const LOWERCASE_START = /^[("'‘“]?\p{Ll}/u;
+export const LETTER = /\p{L}/u;
+
+/** Only the last characters can match `SENTENCE_END`; searching the whole line for it is slow. */
+export const endsSentence = (text: string): boolean =>
+  SENTENCE_END.test(text.slice(-12)) && !/\d\.\d+$/.test(text.slice(-6));

@@ -1,0 +1,44 @@
+import { fromByteArray } from 'base64-js';
+import { ENGINE_PAYLOAD_BYTES } from '../domain/engineMessages';
+import type { PdfEngineMethods, PdfRefusal, TextBatch } from '../domain/pdfEngine';
+
+export interface PdfEngine {
+  request<Method extends keyof PdfEngineMethods>(
+    method: Method,
+    parameters: Parameters<PdfEngineMethods[Method]>[0],
+  ): Promise<Awaited<ReturnType<PdfEngineMethods[Method]>>>;
+}
+
+/** Base64 turns three bytes into four characters. */
+const TRANSFER_BYTES = (ENGINE_PAYLOAD_BYTES / 4) * 3;
+
+export interface PdfSource {
+  fileId: string;
+  fileSize: number;
+  readBytes(offset: number, length: number): Promise<Uint8Array>;
+}
+
+/** Sends a PDF in bounded parts and opens it. The caller sends `closeFile`, also after a refusal. */
+export async function openPdf(
+  engine: PdfEngine,
+  { fileId, fileSize, readBytes }: PdfSource,
+): Promise<{ pageCount: number } | { refusal: PdfRefusal }> {
+  await engine.request('createFile', { fileId, fileSize });
+  for (let offset = 0; offset < fileSize; offset += TRANSFER_BYTES) {
+    await engine.request('writeBytes', {
+      fileId,
+      offset,
+      base64: fromByteArray(await readBytes(offset, TRANSFER_BYTES)),
+    });
+  }
+  return engine.request('openFile', { fileId });
+}
+
+/** The outcome of an extraction that ran to its end. */
+export function classifyTotals(
+  totals: NonNullable<TextBatch['totals']>,
+  pageCount: number,
+): 'ready' | 'noText' | 'corrupt' {
+  if (totals.wordCount > 0) return 'ready';
+  return totals.failedPageCount === pageCount ? 'corrupt' : 'noText';
+}
