@@ -1,4 +1,5 @@
 import { queryOptions, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { createStore } from 'zustand';
 import type { PdfInfo, PdfLink } from '../domain/pdfInfo';
 import type { OutlineEntry } from '../domain/readingText/format';
 import { getServices } from '../services/Services';
@@ -26,8 +27,16 @@ export function createDocumentFileQuery<Content>(
   });
 }
 
+const lastChange = createStore(() => ({ documentId: '' }));
+
+/** Calls `listener` at each `refreshDocumentFiles`. Returns the function that unsubscribes. */
+export function subscribeToDocumentFiles(listener: (documentId: string) => void): () => void {
+  return lastChange.subscribe(({ documentId }) => listener(documentId));
+}
+
 /** Call it after writing or removing any of a document's files, so that open screens read them again. */
 export function refreshDocumentFiles(documentId: string): Promise<void> {
+  lastChange.setState({ documentId });
   const filters = { queryKey: ['documentFiles', documentId] };
   // A first read that is in flight may predate the change, and invalidating alone would let it finish.
   return queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));

@@ -2,6 +2,7 @@ import { TEMPORARY_DIRECTORY } from '../services/files';
 import { getServices } from '../services/Services';
 import { finishInterruptedDeletions } from './deleteDocument';
 import { ensureDeviceId } from './device';
+import { startExtractionQueue } from './pdfExtraction/extractionQueue';
 import { loadStorage } from './storage/snapshot';
 import { reportError } from './toasts';
 
@@ -15,6 +16,6 @@ export async function loadApp(): Promise<void> {
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startBackgroundWork(): () => void {
   finishInterruptedDeletions().catch(reportError);
-  const stopFunctions: (() => void)[] = [];
+  const stopFunctions: (() => void)[] = [startExtractionQueue()];
   return () => stopFunctions.forEach((stop) => stop());
 }
