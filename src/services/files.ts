@@ -15,6 +15,11 @@ export interface FileService {
   readText(path: string): Promise<string>;
   /** Returns fewer than `length` bytes at the end of the file. */
   readBytes(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** The same range in base64, which is slow to encode in JavaScript on a phone. */
+  readBase64(path: string, offset: number, length: number): Promise<string>;
+  /** Creates the file when it does not exist. */
+  appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  appendBase64(path: string, base64: string): Promise<void>;
   /** Replaces the file in one step, so that an interruption leaves no partial content. */
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   /** Moves a file or directory, replacing the destination. */

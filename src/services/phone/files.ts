@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 import BlobUtil from 'react-native-blob-util';
 import { TEMPORARY_DIRECTORY, type FileService } from '../files';
 import { createId } from '../ids';
@@ -64,6 +65,13 @@ export const phoneFiles: FileService = {
       handle.close();
     }
   },
+
+  readBase64: (path, position, length) =>
+    readAsStringAsync(getFile(path).uri, { encoding: 'base64', position, length }),
+
+  appendBytes: async (path, bytes) => prepareFile(path).write(bytes, { append: true }),
+
+  appendBase64: async (path, base64) => prepareFile(path).write(base64, { encoding: 'base64', append: true }),
 
   async writeFile(path, content) {
     const temporaryFile = prepareFile(`${TEMPORARY_DIRECTORY}/${createId()}`);

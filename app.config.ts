@@ -1,0 +1,67 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const APPLICATION_ID = 'app.pagelark';
+const BRAND_COLOR = '#4F46E5';
+const ASYNC_STORAGE_SIZE_MB = 200;
+
+// Expo's CLI sets NODE_ENV to production when it bundles for a release.
+if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^/]+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error(
+    `a release needs EXPO_PUBLIC_API_URL to be an https origin such as https://api.example.org, not "${process.env.EXPO_PUBLIC_API_URL ?? ''}"`,
+  );
+}
+
+/** Android's default of 6 MB holds only a few thousand records. */
+const withAsyncStorageSize: ConfigPlugin = (config) =>
+  withGradleProperties(config, (modConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    modConfig.modResults = [
+      ...modConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
+    ];
+    return modConfig;
+  });
+
+const config: ExpoConfig = {
+  name: 'Pagelark',
+  slug: 'pagelark',
+  scheme: 'pagelark',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // Otherwise a restored phone has the files and an empty library.
+      RCTAsyncStorageExcludeFromBackup: false,
+      ITSAppUsesNonExemptEncryption: false,
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      backgroundImage: './assets/icon-background.png',
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  plugins: [
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+  ],
+};
+
+export default withAsyncStorageSize(config);

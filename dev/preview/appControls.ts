@@ -1,0 +1,17 @@
+import { documentVisits, documents } from '../../src/stores/documents';
+import { extractionOutcomes } from '../../src/stores/extraction';
+import { navigation } from '../../src/stores/navigation';
+import { progressRecords } from '../../src/stores/progress';
+import { setSetting } from '../../src/stores/settings';
+import { exposeControls } from '../controls';
+import { addSampleArticle } from '../sampleLibrary';
+
+exposeControls('app', {
+  addSampleArticle,
+  documents,
+  documentVisits,
+  extractionOutcomes,
+  navigation,
+  progressRecords,
+  setSetting,
+});

@@ -1,0 +1,5 @@
+import { registerApp } from '../../src/registerApp';
+import './appControls';
+import { createPreviewServices } from './createPreviewServices';
+
+registerApp(createPreviewServices());

@@ -1,0 +1,67 @@
+import { createCorruptPdf, createProsePdf } from '../../test/pdf';
+import { addArticle, getButton, getDocumentItem, getSheet, openApp, pickPdfs, test } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+const DAY_MS = 86_400_000;
+const ARTICLES = [
+  { title: 'A Field Guide to Slow Mornings', progressPct: 100, ageInDays: 8, speedEnabled: false },
+  { title: 'Why the Moon Has Two Tides', progressPct: 75, ageInDays: 5, speedEnabled: true },
+  { title: 'How Lighthouses Got Their Lenses', progressPct: 18, ageInDays: 1, speedEnabled: false },
+  { title: 'Walden', progressPct: 42, ageInDays: 0, speedEnabled: true },
+];
+
+async function fillLibrary(page) {
+  for (const { title, progressPct, ageInDays, speedEnabled } of ARTICLES) {
+    const id = await addArticle(page, title, Array(60).fill('The tide came in. '.repeat(10)), { speedEnabled });
+    await page.evaluate(
+      async (visit) => {
+        const position = { page: null, wordIndex: 0, textHash: null, prefix: '', quote: 'The' };
+        await pagelark.app.progressRecords.save({ id: visit.id, position, progressPct: visit.progressPct });
+        await pagelark.app.documentVisits.putRows([visit]);
+      },
+      { id, progressPct, openedAt: Date.now() - ageInDays * DAY_MS },
+    );
+  }
+  await pickPdfs(page, {
+    'Tidal Marsh Recovery.pdf': (await createProsePdf({ pageCount: 14, title: 'Tidal Marsh Recovery' })).bytes,
+    'Damaged download.pdf': (await createCorruptPdf()).bytes,
+  });
+  await getDocumentItem(page, 'Damaged download').waitFor();
+  await page.getByText('2 PDFs added').waitFor({ state: 'detached' });
+}
+
+test('empty library screens', async ({ page }) => {
+  await openApp(page);
+  await captureScreen(page, 'library-empty');
+  await getButton(page, 'Add to your library').click();
+  await captureScreen(page, 'library-add');
+});
+
+test('library screens', async ({ page }) => {
+  await openApp(page);
+  await fillLibrary(page);
+  await captureScreen(page, 'library-list');
+
+  await getButton(page, 'Options for Walden').click();
+  await captureScreen(page, 'library-options');
+  await getButton(page, 'Rename').click();
+  await getSheet(page, 'Walden').waitFor({ state: 'detached' });
+  await captureScreen(page, 'library-rename');
+  await getButton(page, 'Save').click();
+
+  await getButton(page, 'Options for Walden').click();
+  await getButton(page, 'Delete').click();
+  await getSheet(page, 'Walden').waitFor({ state: 'detached' });
+  await captureScreen(page, 'library-delete');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Sort').click();
+  await captureScreen(page, 'library-sort');
+  await page.getByRole('radio', { name: 'Title' }).click();
+
+  await getButton(page, 'Show as shelf').click();
+  await captureScreen(page, 'library-shelf');
+
+  await page.getByRole('textbox', { name: 'Search' }).fill('volcano');
+  await captureScreen(page, 'library-no-matches');
+});

@@ -1,0 +1,16 @@
+import { getButton, getSheet, openApp, openTab, test } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+test('settings screens', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings-default');
+
+  await getButton(page, /^Font/).click();
+  await captureScreen(page, 'settings-font');
+  await getButton(page, 'Close').click();
+  await getSheet(page, 'Font').waitFor({ state: 'detached' });
+
+  await getButton(page, /^Default speed/).click();
+  await captureScreen(page, 'settings-speed');
+});

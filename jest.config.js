@@ -1,0 +1,43 @@
+/** Packages that ship untranspiled or only as ES modules. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native.*',
+  '@?expo.*',
+  '@react-navigation',
+  '@shopify',
+  '@noble',
+  '@bjorn3',
+  'any-ascii',
+  'franc-min',
+  'trigram-utils',
+  'n-gram',
+  'collapse-white-space',
+  'p-limit',
+  'yocto-queue',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+const createPhoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,dev,test,modules}/**/*.test.{ts,tsx}'],
+  resolver: '<rootDir>/test/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+});
+
+module.exports = {
+  // The first render in a test file loads React Native's components lazily, which is slow on a cold cache.
+  testTimeout: 60_000,
+  projects: [
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    {
+      // The engines run in a WebView, so neither phone preset applies.
+      displayName: 'engines',
+      testMatch: ['<rootDir>/engines/**/*.test.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+    },
+  ],
+};

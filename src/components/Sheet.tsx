@@ -1,0 +1,145 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Modal from 'react-native-modal';
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { FIXED_COLORS, applyOpacity } from '../theme/palettes';
+import { createThemedStyles } from '../theme/theme';
+import { CONTENT_MAX_WIDTH, RADII, SPACING, SPRING } from '../theme/tokens';
+import { Portal } from './Portal';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ENTRY_DISTANCE = 320;
+const DISMISS_DISTANCE = 90;
+/** Points a second. */
+const DISMISS_VELOCITY = 900;
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Keeps the title for screen readers only, when the content has its own heading. */
+  isTitleHidden?: boolean;
+  /** A tall sheet whose content scrolls itself, for lists and chat. Otherwise the sheet fits and scrolls its content. */
+  isTall?: boolean;
+  /** Mounted while the sheet shows. Keep a text input's state inside them, or its cursor jumps (see `Portal`). */
+  children: ReactNode;
+}
+
+function SheetPanel({ onClose, title, isTitleHidden, isTall, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_DISTANCE);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(0, offset.get()) }] }));
+  useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
+
+  const drag = Gesture.Pan()
+    .activeOffsetY(8)
+    .onChange((event) => offset.set(event.translationY))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      offset.set(withSpring(0, SPRING));
+    });
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <Touchable
+        aria-label="Close"
+        feedback="dim"
+        onPress={() => onClose()}
+        style={[styles.outside, { minHeight: insets.top + SPACING.xxl }]}
+      />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, isTall && styles.tallPanel, offsetStyle]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={styles.dragArea}>
+            <View style={styles.handle} />
+            {!isTitleHidden && (
+              <Text role="heading" variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+            )}
+          </View>
+        </GestureDetector>
+        {isTall ? (
+          <View style={[styles.layer, styles.content, bottomPadding]}>{children}</View>
+        ) : (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, bottomPadding]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A bottom sheet. Sheets stack, and the backdrop, a drag down and Android's back button close the top one. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const duration = useReducedMotion() ? 1 : 180;
+  // While it closes, the sheet keeps the content it had when open, so callers can clear their state at once.
+  const [shownProps, setShownProps] = useState<SheetProps | null>(null);
+  if (props.isOpen && shownProps !== props) setShownProps(props);
+  if (!shownProps) return null;
+
+  return (
+    <Portal>
+      <Modal
+        isVisible={props.isOpen}
+        coverScreen={false}
+        backdropColor={FIXED_COLORS.black}
+        backdropOpacity={0.5}
+        animationIn="fadeIn"
+        animationOut="slideOutDown"
+        animationInTiming={duration}
+        animationOutTiming={duration}
+        backdropTransitionInTiming={duration}
+        backdropTransitionOutTiming={duration}
+        onBackButtonPress={props.onClose}
+        onModalHide={() => setShownProps(null)}
+        style={[styles.modal, !props.isOpen && styles.closing]}
+      >
+        <SheetPanel {...shownProps} />
+      </Modal>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  modal: { margin: 0 },
+  closing: { pointerEvents: 'none' },
+  layer: { flex: 1 },
+  outside: { flexGrow: 1, flexShrink: 0 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: CONTENT_MAX_WIDTH,
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.card,
+  },
+  tallPanel: { height: '78%' },
+  dragArea: { paddingTop: SPACING.sm + 2, paddingBottom: SPACING.sm, paddingHorizontal: 20, gap: SPACING.lg },
+  handle: {
+    width: 38,
+    height: 4,
+    alignSelf: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: applyOpacity(colors.textSecondary, 0.3),
+  },
+  content: { paddingHorizontal: 20, paddingTop: SPACING.xs, gap: SPACING.md },
+}));

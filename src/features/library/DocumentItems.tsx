@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
+import { playSelectionHaptic } from '../../components/haptics';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/Progress';
+import { Text } from '../../components/Text';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
+import type { LibraryEntry } from '../../domain/library';
+import type { DocumentRecord } from '../../domain/records';
+import { navigation } from '../../stores/navigation';
+import { useTheme } from '../../theme/theme';
+import { SPACING } from '../../theme/tokens';
+import { Cover } from './Cover';
+import { useEntrySummary, type EntrySummary } from './useEntrySummary';
+
+interface ItemProps {
+  entry: LibraryEntry;
+  onShowActions: (documentId: string) => void;
+}
+
+interface PartProps {
+  document: DocumentRecord;
+  summary: EntrySummary;
+}
+
+function createItemControl({ entry, onShowActions }: ItemProps, summary: EntrySummary): TouchableProps {
+  const documentId = entry.document.id;
+  return {
+    'aria-label': summary.accessibilityLabel,
+    onPress: () => navigation.navigate('Reader', { documentId }),
+    onLongPress: () => {
+      playSelectionHaptic();
+      onShowActions(documentId);
+    },
+  };
+}
+
+function TypeBadges({ document, summary }: PartProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Badge label={summary.typeLabel} tone={colors[document.type]} />
+      {document.speedEnabled && <Icon name="flash" size={14} color={colors.accent} />}
+    </>
+  );
+}
+
+function Detail({ summary }: { summary: EntrySummary }): ReactElement {
+  return (
+    <Text variant="caption" tone={summary.hasProblem ? 'error' : 'textSecondary'} style={styles.detail}>
+      {summary.detail}
+    </Text>
+  );
+}
+
+function ReadingProgress({ summary }: { summary: EntrySummary }): ReactElement {
+  return (
+    <View aria-hidden style={styles.progress}>
+      <ProgressBar label="Read" fraction={summary.percentage / 100} style={styles.fill} />
+      <Text variant="caption" tone="textSecondary" align="right" style={styles.percentage}>
+        {summary.percentage}%
+      </Text>
+    </View>
+  );
+}
+
+export function DocumentRow(props: ItemProps): ReactElement {
+  const { colors } = useTheme();
+  const { document } = props.entry;
+  const summary = useEntrySummary(props.entry);
+  return (
+    <View style={styles.row}>
+      <Touchable {...createItemControl(props, summary)} feedback="dim" style={styles.rowContent}>
+        <Cover document={document} width={48} />
+        <View style={styles.rowTexts}>
+          <Text variant="row" numberOfLines={2}>
+            {document.title}
+          </Text>
+          <View style={styles.badges}>
+            <TypeBadges document={document} summary={summary} />
+            <Detail summary={summary} />
+          </View>
+          <ReadingProgress summary={summary} />
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        size={18}
+        color={colors.textSecondary}
+        label={`Options for ${document.title}`}
+        onPress={() => props.onShowActions(document.id)}
+      />
+    </View>
+  );
+}
+
+export function DocumentTile(props: ItemProps & { width: number }): ReactElement {
+  const { document } = props.entry;
+  const summary = useEntrySummary(props.entry);
+  return (
+    <Touchable
+      {...createItemControl(props, summary)}
+      accessibilityActions={[{ name: 'longpress', label: 'Options' }]}
+      onAccessibilityAction={() => props.onShowActions(document.id)}
+      style={[styles.tile, { width: props.width }]}
+    >
+      <Cover document={document} width={props.width} />
+      <ReadingProgress summary={summary} />
+      <Text variant="control" numberOfLines={2}>
+        {document.title}
+      </Text>
+      <View style={styles.badges}>
+        <TypeBadges document={document} summary={summary} />
+      </View>
+      <Detail summary={summary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: SPACING.sm, marginRight: -SPACING.sm },
+  rowContent: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+  rowTexts: { flex: 1, gap: 5 },
+  tile: { alignSelf: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  detail: { flexShrink: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  fill: { flex: 1 },
+  percentage: { minWidth: 34 },
+});

@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { PortalHost } from '../components/Portal';
+import { AddSheet } from '../features/library/AddSheet';
+import { navigation } from '../stores/navigation';
+import { useTheme } from '../theme/theme';
+import { RootStack } from './RootStack';
+import { ToastHost } from './ToastHost';
+
+/** The screens, and what is mounted once above them all. */
+export function AppShell(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer ref={navigation} theme={navigationTheme}>
+      <PortalHost>
+        <RootStack />
+        <AddSheet />
+      </PortalHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
