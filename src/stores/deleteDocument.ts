@@ -1,5 +1,6 @@
 import { getServices } from '../services/Services';
 import { bookmarks, highlights } from './annotations';
+import { clearChat } from './chat';
 import { refreshDocumentFiles } from './documentFiles';
 import { DOCUMENTS_DIRECTORY, getDocumentPaths } from './documentPaths';
 import { documentVisits, documents } from './documents';
@@ -11,6 +12,7 @@ export async function removeDocumentData(documentId: string): Promise<void> {
   await progressRecords.remove(documentId);
   await bookmarks.remove(...bookmarks.getGroup(documentId).map(({ id }) => id));
   await highlights.remove(...highlights.getGroup(documentId).map(({ id }) => id));
+  await clearChat(documentId);
   await documentVisits.removeRows([documentId]);
   await extractionOutcomes.removeRows([documentId]);
   await getServices().files.removePath(getDocumentPaths(documentId).directory);
