@@ -8,3 +8,9 @@ declare module '*.png' {
   const assetModule: number;
   export default assetModule;
 }
+
+/** Written by `scripts/collectLicences.mts`. */
+declare module '*/build/licences.json' {
+  const licences: { packages: { name: string; licence: string; textIndex: number }[]; texts: string[] };
+  export default licences;
+}

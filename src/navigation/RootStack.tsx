@@ -1,5 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AboutScreen } from '../features/about/AboutScreen';
+import { LegalScreen } from '../features/about/LegalScreen';
+import { LicencesScreen } from '../features/about/LicencesScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
@@ -15,6 +18,9 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );
 }
