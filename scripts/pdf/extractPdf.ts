@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import type { PdfRefusal, TextBatch } from '../../src/domain/pdfEngine';
 import { MAX_PDF_BYTES } from '../../src/domain/pdfInfo';
 import { isFlowKind, type BlockKind, type TextFile } from '../../src/domain/readingText/format';
@@ -18,10 +19,10 @@ export interface TextBlock {
 /** Extracts a PDF that is held in memory, with the requests that the app sends. */
 export async function extractPdf(engine: PdfEngine, bytes: Uint8Array, fileId = 'input'): Promise<ExtractedPdf> {
   if (bytes.length > MAX_PDF_BYTES) return { outcome: 'tooLarge', pageCount: 0, files: [] };
-  const readBytes = async (offset: number, length: number): Promise<Uint8Array> =>
-    bytes.subarray(offset, offset + length);
+  const readBase64 = async (offset: number, length: number): Promise<string> =>
+    fromByteArray(bytes.subarray(offset, offset + length));
   try {
-    const opened = await openPdf(engine, { fileId, fileSize: bytes.length, readBytes });
+    const opened = await openPdf(engine, { fileId, fileSize: bytes.length, readBase64 });
     return 'refusal' in opened
       ? { outcome: opened.refusal, pageCount: 0, files: [] }
       : await extractOpenPdf(engine, fileId, opened.pageCount);

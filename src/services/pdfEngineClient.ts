@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { ENGINE_PAYLOAD_BYTES } from '../domain/engineMessages';
 import type { PdfEngineMethods, PdfRefusal, TextBatch } from '../domain/pdfEngine';
 
@@ -15,20 +14,20 @@ const TRANSFER_BYTES = (ENGINE_PAYLOAD_BYTES / 4) * 3;
 export interface PdfSource {
   fileId: string;
   fileSize: number;
-  readBytes(offset: number, length: number): Promise<Uint8Array>;
+  readBase64(offset: number, length: number): Promise<string>;
 }
 
 /** Sends a PDF in bounded parts and opens it. The caller sends `closeFile`, also after a refusal. */
 export async function openPdf(
   engine: PdfEngine,
-  { fileId, fileSize, readBytes }: PdfSource,
+  { fileId, fileSize, readBase64 }: PdfSource,
 ): Promise<{ pageCount: number } | { refusal: PdfRefusal }> {
   await engine.request('createFile', { fileId, fileSize });
   for (let offset = 0; offset < fileSize; offset += TRANSFER_BYTES) {
     await engine.request('writeBytes', {
       fileId,
       offset,
-      base64: fromByteArray(await readBytes(offset, TRANSFER_BYTES)),
+      base64: await readBase64(offset, TRANSFER_BYTES),
     });
   }
   return engine.request('openFile', { fileId });

@@ -20,7 +20,7 @@ interface Cluster {
  * the ratio of its scripts, so it is undone here, and `getLogicalOrder` redoes it for each finished line.
  */
 export function sortVisually(characters: Characters): Characters {
-  const { count, codePoints, lefts, rights, baselines, styles } = characters;
+  const { count, codePoints, baselines, styles } = characters;
   const sorted = allocateCharacters(count);
   for (let start = 0, end = 1; start < count; start = end++) {
     const { fontSize, direction } = styles[start]!;

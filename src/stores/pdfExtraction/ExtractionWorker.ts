@@ -144,12 +144,12 @@ export class ExtractionWorker {
     const engine = (this.engine ??= await connectEngine<PdfEngineMethods>(engineAsset));
     const { files } = getServices();
     const paths = getDocumentPaths(documentId);
-    const readBytes = (offset: number, length: number): Promise<Uint8Array> => {
+    const readBase64 = (offset: number, length: number): Promise<string> => {
       if (this.isStopped || !isPending(documentId)) throw new InterruptedError();
-      return files.readBytes(paths.pdf, offset, length);
+      return files.readBase64(paths.pdf, offset, length);
     };
     try {
-      const opened = await openPdf(engine, { fileId: documentId, fileSize, readBytes });
+      const opened = await openPdf(engine, { fileId: documentId, fileSize, readBase64 });
       if ('refusal' in opened) return await this.finishJob(job, opened.refusal);
       if (!job.hasSummary) {
         await storeSummary(engine, documentId);
