@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { RowCard, Section } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import type { Allowance, AllowanceKind } from '../../domain/allowances/limits';
+import { formatCountdown, formatMinutes } from '../../domain/formatting';
+import { useAllowance, useAllowanceValue } from '../../stores/allowances';
+import { useIsPremium } from '../../stores/entitlement';
+import { openLimitSheet } from '../../stores/limitSheet';
+import { getAdFreeMinutes } from './adVisibility';
+import { ALLOWANCE_LABELS } from './limitTexts';
+
+const LISTED_KINDS: AllowanceKind[] = [
+  'speedSeconds',
+  'ttsSeconds',
+  'aiMessages',
+  'aiSummaries',
+  'articleImports',
+  'speedBooks',
+];
+
+function describeRemaining(kind: AllowanceKind, { limit, remaining }: Allowance, isPremium: boolean): string {
+  if (limit === Infinity) return 'Unlimited';
+  if (remaining === 0) return limit === 0 ? 'None' : 'None left';
+  if (kind !== 'speedSeconds' && kind !== 'ttsSeconds') return `${remaining} of ${limit} left`;
+  if (isPremium) return 'Fair use';
+  return `${remaining % 60 === 0 ? formatMinutes(remaining / 60) : formatCountdown(remaining)} left`;
+}
+
+function AllowanceRow({ kind, isPremium }: { kind: AllowanceKind; isPremium: boolean }): ReactElement {
+  const { label, icon } = ALLOWANCE_LABELS[kind];
+  const value = describeRemaining(kind, useAllowance(kind), isPremium);
+  return <Row title={label} icon={icon} value={value} onPress={isPremium ? undefined : () => openLimitSheet(kind)} />;
+}
+
+function AdFreeRow(): ReactElement {
+  const { label, icon } = ALLOWANCE_LABELS.adFree;
+  const minutes = useAllowanceValue(getAdFreeMinutes);
+  const value = minutes > 0 ? `${formatMinutes(minutes)} left` : 'None';
+  return <Row title={label} icon={icon} value={value} onPress={() => openLimitSheet('adFree')} />;
+}
+
+/** The Settings section. For a Standard user each row leads to its reward. */
+export function AllowancesCard(): ReactElement {
+  const isPremium = useIsPremium();
+  return (
+    <Section title="Today’s allowances">
+      <RowCard>
+        {LISTED_KINDS.map((kind) => (
+          <AllowanceRow key={kind} kind={kind} isPremium={isPremium} />
+        ))}
+        {!isPremium && <AdFreeRow />}
+      </RowCard>
+      <Text variant="caption" tone="textSecondary">
+        {isPremium
+          ? 'Daily allowances renew at midnight.'
+          : 'Time and AI allowances renew at midnight. Tap one to earn more.'}
+      </Text>
+    </Section>
+  );
+}
