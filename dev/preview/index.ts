@@ -1,4 +1,5 @@
 import { registerApp } from '../../src/registerApp';
+import './allowanceControls';
 import './appControls';
 import { createPreviewServices } from './createPreviewServices';
 

@@ -2,6 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, type ReactElement } from 'react';
 import { PortalHost } from '../components/Portal';
 import { AddSheet } from '../features/library/AddSheet';
+import { LimitSheet } from '../features/rewards/LimitSheet';
+import { RewardedAd } from '../features/rewards/RewardedAd';
 import { navigation } from '../stores/navigation';
 import { useTheme } from '../theme/theme';
 import { RootStack } from './RootStack';
@@ -20,6 +22,8 @@ export function AppShell(): ReactElement {
       <PortalHost>
         <RootStack />
         <AddSheet />
+        <LimitSheet />
+        <RewardedAd />
       </PortalHost>
       <ToastHost />
     </NavigationContainer>

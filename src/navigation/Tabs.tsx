@@ -3,18 +3,30 @@ import type { ReactElement } from 'react';
 import { DockSpaceContext } from '../components/bottomInset';
 import { openAddSheet } from '../features/library/AddSheet';
 import { LibraryScreen } from '../features/library/LibraryScreen';
+import { AllowancesCard } from '../features/rewards/AllowancesCard';
+import { BannerAd } from '../features/rewards/BannerAd';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { StatsScreen } from '../features/stats/StatsScreen';
+import { StreakButton } from '../features/stats/StreakButton';
 import type { TabParams } from '../stores/navigation';
 import { DOCK_SPACE, Dock } from './Dock';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
 function LibraryTab(): ReactElement {
-  return <LibraryScreen />;
+  return <LibraryScreen streak={<StreakButton />} banner={<BannerAd />} />;
+}
+
+function StatsTab(): ReactElement {
+  return <StatsScreen banner={<BannerAd />} />;
 }
 
 function SettingsTab(): ReactElement {
-  return <SettingsScreen />;
+  return (
+    <SettingsScreen>
+      <AllowancesCard />
+    </SettingsScreen>
+  );
 }
 
 export function Tabs(): ReactElement {
@@ -25,6 +37,7 @@ export function Tabs(): ReactElement {
         tabBar={(props) => <Dock {...props} onAdd={openAddSheet} />}
       >
         <Tab.Screen name="Library" component={LibraryTab} />
+        <Tab.Screen name="Stats" component={StatsTab} />
         <Tab.Screen name="Settings" component={SettingsTab} />
       </Tab.Navigator>
     </DockSpaceContext>

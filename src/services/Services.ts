@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { AdService } from './ads';
 import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
 import type { FileService } from './files';
@@ -7,6 +8,7 @@ import type { TokenStore } from './tokens';
 
 /** Everything that needs a stand-in away from a phone. Each entry point builds one and hands it to `registerApp`. */
 export interface Services {
+  ads: AdService;
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   clock: Clock;

@@ -3,6 +3,7 @@ import { getServices } from '../services/Services';
 import { finishInterruptedDeletions } from './deleteDocument';
 import { ensureDeviceId } from './device';
 import { startExtractionQueue } from './pdfExtraction/extractionQueue';
+import { startAllowanceUpdates } from './rewards';
 import { loadStorage } from './storage/snapshot';
 import { reportError } from './toasts';
 
@@ -16,6 +17,6 @@ export async function loadApp(): Promise<void> {
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startBackgroundWork(): () => void {
   finishInterruptedDeletions().catch(reportError);
-  const stopFunctions: (() => void)[] = [startExtractionQueue()];
+  const stopFunctions: (() => void)[] = [startAllowanceUpdates(), startExtractionQueue()];
   return () => stopFunctions.forEach((stop) => stop());
 }

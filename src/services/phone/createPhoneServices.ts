@@ -1,3 +1,4 @@
+import { firstPartyAds } from '../ads';
 import { systemClock } from '../clock';
 import type { Services } from '../Services';
 import { systemPicker } from '../systemPicker';
@@ -7,6 +8,7 @@ import { secureTokenStore } from './tokens';
 
 export function createPhoneServices(apiUrl: string): Services {
   return {
+    ads: firstPartyAds,
     apiUrl,
     clock: systemClock,
     EngineView: EngineWebView,
