@@ -1,21 +1,25 @@
 import { systemClock } from '../../src/services/clock';
 import type { Services } from '../../src/services/Services';
+import { systemClipPlayer } from '../../src/services/systemClipPlayer';
 import { systemPicker } from '../../src/services/systemPicker';
 import { createFakeServices } from '../createFakeServices';
 import { getDevApiUrl } from '../devApiUrl';
 import { EngineFrame } from './EngineFrame';
 import { previewFiles } from './files';
 import { previewTokenStore } from './tokens';
+import { previewUploader } from './uploads';
 
 export function createPreviewServices(): Services {
   return {
     ...createFakeServices(),
     // Browser tests start their own server and pass its address in the query.
     apiUrl: new URLSearchParams(location.search).get('api') ?? getDevApiUrl(location.hostname),
+    clipPlayer: systemClipPlayer,
     clock: systemClock,
     EngineView: EngineFrame,
     files: previewFiles,
     picker: systemPicker,
     tokens: previewTokenStore,
+    uploader: previewUploader,
   };
 }

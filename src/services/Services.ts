@@ -1,21 +1,25 @@
 import type { ComponentType } from 'react';
 import type { AdService } from './ads';
+import type { ClipPlayer } from './clipPlayer';
 import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
 import type { FileService } from './files';
 import type { PickerService } from './picker';
 import type { TokenStore } from './tokens';
+import type { FileUploader } from './uploads';
 
 /** Everything that needs a stand-in away from a phone. Each entry point builds one and hands it to `registerApp`. */
 export interface Services {
   ads: AdService;
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
+  clipPlayer: ClipPlayer;
   clock: Clock;
   EngineView: ComponentType<EngineViewProps>;
   files: FileService;
   picker: PickerService;
   tokens: TokenStore;
+  uploader: FileUploader;
 }
 
 let installedServices: Services | null = null;
