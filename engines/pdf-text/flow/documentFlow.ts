@@ -1,10 +1,11 @@
 import type { SourceBlock } from '../../../src/domain/readingText/builder';
 import { analyzePage } from '../layout/analyzePage';
 import { BodyStyleCounter } from '../layout/bodyStyle';
-import { findMargins, findRunningLines } from '../layout/runningText';
-import type { Margins } from '../layout/runningText';
+import { findMargins } from '../layout/margins';
+import type { Margins } from '../layout/margins';
+import { findRunningLines } from '../layout/runningText';
 import type { Page } from '../layout/types';
-import { HeadingLevels } from './headingLevels';
+import { BlockLevels } from './blockLevels';
 import { ParagraphJoiner } from './paragraphJoiner';
 import { createSourceBlock } from './sourceBlock';
 import { Vocabulary } from './vocabulary';
@@ -23,10 +24,9 @@ export class DocumentFlow {
   private readonly joiner: ParagraphJoiner;
 
   constructor(emitBlock: (block: SourceBlock) => void) {
-    const headingLevels = new HeadingLevels();
+    const levels = new BlockLevels();
     this.joiner = new ParagraphJoiner((parts) => {
-      const level = parts[0]!.kind === 'heading' ? headingLevels.getLevel(parts[0]!) : undefined;
-      emitBlock(createSourceBlock(parts, this.vocabulary, level));
+      emitBlock(createSourceBlock(parts, this.vocabulary, levels.getLevel(parts[0]!)));
     });
   }
 
@@ -40,7 +40,7 @@ export class DocumentFlow {
 
   finish(): void {
     while (this.pendingPages.length > 0) this.analyzeNextPage();
-    this.joiner.flush();
+    this.joiner.finish();
   }
 
   private analyzeNextPage(): void {

@@ -1,4 +1,4 @@
-import { isUnspacedScript } from '../layout/characters';
+import { isHangul, isUnspacedScript } from '../layout/characters';
 import type { Vocabulary } from './vocabulary';
 
 /** What replaces a line end: a space, nothing, or nothing with the line's last character (a hyphen) removed too. */
@@ -14,6 +14,8 @@ const COMPOUND_LAST_WORD =
   /^(?:based|related|specific|driven|oriented|dependent|level|scale|term|known|friendly|free|up)$/;
 /** `pre- and post-war`: the hyphen is suspended, and the next word is not its other half. */
 const CONJUNCTION = /^(?:and|or|to|und|oder)$/;
+/** Particles and endings, which never start a word. */
+const KOREAN_SUFFIX = /^(?:[은는을를의에와과로다며고서]|에서|으로|에게|적으로|적인|니다|습니다)$/;
 const OPEN_WEB_ADDRESS = /(?:https?:|www\.|doi\.org)\S*$/;
 
 export function classifyLineBreak(before: string, after: string, vocabulary: Vocabulary): LineBreak {
@@ -24,7 +26,17 @@ export function classifyLineBreak(before: string, after: string, vocabulary: Voc
     return continuesWebAddress(last, after) ? 'join' : 'space';
   if (last === '-') return classifyHyphen(lastWord, after, vocabulary);
   if (last === '—' || last === '–' || last === '/') return lastWord.length > 1 ? 'join' : 'space';
+  if (isHangul(last.charCodeAt(0))) return continuesKoreanWord(lastWord, after, vocabulary) ? 'join' : 'space';
   return isUnspacedScript(last.charCodeAt(0)) || isUnspacedScript(after.charCodeAt(0)) ? 'join' : 'space';
+}
+
+/** Korean has spaces, but its lines also break inside words. */
+function continuesKoreanWord(lastWord: string, after: string, vocabulary: Vocabulary): boolean {
+  const tail = /^[가-힣]+/.exec(after)?.[0];
+  return (
+    tail !== undefined &&
+    (KOREAN_SUFFIX.test(tail) || vocabulary.getCount(/[가-힣]+$/.exec(lastWord.slice(-30))![0] + tail) > 0)
+  );
 }
 
 function continuesWebAddress(last: string, after: string): boolean {

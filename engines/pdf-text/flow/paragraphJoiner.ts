@@ -7,44 +7,52 @@ import type { Block } from '../layout/types';
 /** A sentence can resume after a page or two of figures, but not after more. */
 const MAX_PAGE_DISTANCE = 3;
 /** Bounds memory when a book has no paragraph breaks. */
-const MAX_PART_COUNT = 50;
+const MAX_PART_COUNT = 200;
 /** A sidebar or a pull quotation between the halves of a sentence has at most this many blocks. */
 const MAX_INTERRUPTION_COUNT = 12;
+/** A sidebar is narrower than this share of the main column. */
+const MAX_SIDEBAR_WIDTH_SHARE = 0.7;
 const MIN_WRAPPED_LINE_EMS = 10;
 const MIN_INDENT_EMS = 0.6;
 
 const isProse = ({ kind }: Block): boolean => kind === 'paragraph' || kind === 'quotation';
 const getPageNumber = (block: Block): number => block.lines[0]!.page.pageNumber;
+const getColumnWidth = (block: Block): number => block.columnRight - block.columnLeft;
+const isOpen = (block: Block): boolean => !endsSentence(block.lines.at(-1)!.text);
 
 /** Rejoins paragraphs that a column break, a page break or an aside divides. What interrupted one then follows it. */
 export class ParagraphJoiner {
   private parts: Block[] = [];
   private interruptions: Block[] = [];
+  /** A page waits for the next, where a sentence that a sidebar interrupts can resume. */
+  private pendingBlocks: Block[] = [];
 
   /** `emitParts` receives the parts of one block. */
   constructor(private readonly emitParts: (parts: Block[]) => void) {}
 
-  addPage(blocks: Block[]): void {
-    blocks.forEach((block, index) => {
-      const last = this.parts.at(-1);
-      if (
-        last &&
-        (getPageNumber(block) - getPageNumber(last) > MAX_PAGE_DISTANCE || this.parts.length >= MAX_PART_COUNT)
-      ) {
-        this.flush();
-      } else if (last && continuesParagraph(last, block)) {
-        this.parts.push(block);
-        return;
-      } else if (last && (!isFlowKind(block.kind) || isInterruption(last, blocks, index))) {
-        this.interruptions.push(block);
-        return;
-      }
-      this.flush();
-      this.parts = [block];
-    });
+  addPage(pageBlocks: Block[]): void {
+    const blocks = this.pendingBlocks.concat(pageBlocks);
+    for (let index = 0; index < this.pendingBlocks.length; index++) this.addBlock(blocks, index);
+    this.pendingBlocks = pageBlocks;
   }
 
-  flush(): void {
+  finish(): void {
+    this.addPage([]);
+    this.flush();
+  }
+
+  private addBlock(blocks: Block[], index: number): void {
+    const block = blocks[index]!;
+    const last = this.parts.at(-1);
+    if (last && getPageNumber(block) - getPageNumber(last) <= MAX_PAGE_DISTANCE && this.parts.length < MAX_PART_COUNT) {
+      if (!isFlowKind(block.kind) || isInterruption(last, blocks, index)) return void this.interruptions.push(block);
+      if (continuesParagraph(last, block)) return void this.parts.push(block);
+    }
+    this.flush();
+    this.parts = [block];
+  }
+
+  private flush(): void {
     if (this.parts.length > 0) this.emitParts(this.parts);
     for (const block of this.interruptions) this.emitParts([block]);
     this.parts = [];
@@ -60,13 +68,20 @@ function continuesParagraph(previous: Block, next: Block): boolean {
   const isFull =
     getWidth(lastLine) > MIN_WRAPPED_LINE_EMS * lastLine.fontSize &&
     !hasRoomForWord(lastLine, firstLine, previous.columnRight);
-  const isNewColumn = lastLine.page !== firstLine.page || next.top < previous.top;
-  const isOpen = !endsSentence(lastLine.text);
-  if (LOWERCASE_START.test(firstLine.text))
-    return isNewColumn ? isOpen || isFull : isOpen && isFull && previous.lines.length > 1;
-  if (isOpen && /\p{L}[-\u00AD]$/u.test(lastLine.text.slice(-3))) return true;
+  const isNewColumn = lastLine.page !== firstLine.page || next.top < previous.top + lastLine.fontSize / 2;
+  const isNextLine = !isNewColumn && next.top - previous.bottom < lastLine.fontSize;
+
+  if (/\p{L}[-\u00AD]$/u.test(lastLine.text.slice(-3))) return true;
+  if (LOWERCASE_START.test(firstLine.text)) {
+    if (isNewColumn) return isOpen(previous) || isFull;
+    return (
+      isOpen(previous) &&
+      (isNextLine || (isFull && previous.lines.length > 1)) &&
+      firstLine.left < lastLine.left + lastLine.fontSize
+    );
+  }
   if (!isNewColumn || !isFull || isIndented(next) || firstLine.hasDropCap) return false;
-  if (isOpen) return previous.lines.length > 1 || next.lines.length > 1 || endsSentence(firstLine.text);
+  if (isOpen(previous)) return previous.lines.length > 1 || next.lines.length > 1 || endsSentence(firstLine.text);
   // Where paragraphs are indented, a line that is not indented continues one.
   return isIndented(previous) && next.lines.length > 1;
 }
@@ -75,17 +90,23 @@ function isIndented({ lines: [first, second], fontSize }: Block): boolean {
   return second !== undefined && first!.left - second.left > MIN_INDENT_EMS * fontSize;
 }
 
-/** Whether `blocks[index]`, in a size of its own, stands between the halves of the sentence that `previous` leaves open. */
+/** Whether `blocks[index]` is a sidebar or a pull quotation between the halves of the sentence that `previous` leaves open. */
 function isInterruption(previous: Block, blocks: Block[], index: number): boolean {
-  if (previous.lines.length < 2 || endsSentence(previous.lines.at(-1)!.text)) return false;
+  const isSetApart = (block: Block): boolean =>
+    !isSameSize(block.fontSize, previous.fontSize) ||
+    (getPageNumber(block) === getPageNumber(previous) &&
+      block.left > previous.columnRight &&
+      getColumnWidth(block) < MAX_SIDEBAR_WIDTH_SHARE * getColumnWidth(previous) &&
+      !LOWERCASE_START.test(block.lines[0]!.text));
+  if (previous.lines.length < 2 || !isSetApart(blocks[index]!) || !isOpen(previous)) return false;
   const resumption = blocks
-    .slice(index, index + MAX_INTERRUPTION_COUNT)
-    .find((block) => isFlowKind(block.kind) && isSameSize(block.fontSize, previous.fontSize));
+    .slice(index, index + 3 * MAX_INTERRUPTION_COUNT)
+    .filter(({ kind }) => isFlowKind(kind))
+    .slice(0, MAX_INTERRUPTION_COUNT)
+    .find((block) => !isSetApart(block));
   return (
     resumption !== undefined &&
-    resumption !== blocks[index] &&
     LOWERCASE_START.test(resumption.lines[0]!.text) &&
-    (resumption.top < previous.top || getPageNumber(resumption) !== getPageNumber(previous)) &&
     continuesParagraph(previous, resumption)
   );
 }

@@ -1,13 +1,12 @@
 import type { BlockKind } from '../../../src/domain/readingText/format';
 import type { BodyStyle } from './bodyStyle';
-import { endsSentence, LETTER, LIST_ITEM_START, LOWERCASE_START } from './patterns';
+import { CONTENTS_ENTRY_END, endsSentence, LETTER, LIST_ITEM_START, LOWERCASE_START } from './patterns';
 import type { Block } from './types';
 
 const MIN_HEADING_SIZE_RATIO = 1.12;
 const MAX_HEADING_LENGTH = 160;
 const MAX_BODY_SIZE_HEADING_LENGTH = 90;
 const SECTION_NUMBER = /^(?:\d+(?:\.\d+)+\.?|[IVX]+\.) \p{Lu}/u;
-const CONTENTS_ENTRY = /(?:\. ?){4}/;
 const MIN_QUOTATION_INDENT_EMS = 1.2;
 
 /** Tells headings, list items, code and quotations from ordinary paragraphs. */
@@ -27,7 +26,7 @@ function isHeading({ lines, fontSize }: Block, body: BodyStyle): boolean {
   const maxLength = isLarge ? MAX_HEADING_LENGTH : MAX_BODY_SIZE_HEADING_LENGTH;
   if (lines.reduce((sum, line) => sum + line.text.length, 0) > maxLength) return false;
   const text = lines.map((line) => line.text).join(' ');
-  if (!LETTER.test(text) || CONTENTS_ENTRY.test(text) || /^•|[,;]$/.test(text)) return false;
+  if (!LETTER.test(text) || CONTENTS_ENTRY_END.test(text) || /^•|[,;]$/.test(text)) return false;
   if (isLarge) return !(text.endsWith('.') && text.length > 60);
   if (fontSize < 0.9 * body.fontSize || LOWERCASE_START.test(text) || (endsSentence(text) && !text.endsWith('?')))
     return false;

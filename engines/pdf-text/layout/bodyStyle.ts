@@ -5,17 +5,28 @@ export interface BodyStyle {
   fontSize: number;
   isBold: boolean;
   isMonospace: boolean;
+  /** Most lines are cells. */
+  isTabular: boolean;
 }
 
 /** Lines shorter than this are mostly cells and labels, and count for little. */
 const MIN_PROSE_LENGTH = 25;
+const MIN_TABULAR_SHARE = 0.7;
 const SHORT_LINE_WEIGHT = 0.1;
 /** Notes and references can outweigh the body; a larger size with this share of the commonest one's text wins. */
 const MIN_LARGER_SIZE_SHARE = 0.5;
 
+const SMALL_PRINT_RATIO = 0.94;
+
+export function isSmallPrint({ fontSize }: { fontSize: number }, bodySize: number): boolean {
+  return fontSize <= SMALL_PRINT_RATIO * bodySize;
+}
+
 export class BodyStyleCounter {
   private readonly weightsBySize = new Map<number, number>();
   private totalWeight = 0;
+  private lineCount = 0;
+  private shortLineCount = 0;
   private boldWeight = 0;
   private monospaceWeight = 0;
 
@@ -25,6 +36,8 @@ export class BodyStyleCounter {
       const halfPoints = Math.round(2 * fontSize);
       this.weightsBySize.set(halfPoints, (this.weightsBySize.get(halfPoints) ?? 0) + weight);
       this.totalWeight += weight;
+      this.lineCount++;
+      if (text.length < MIN_PROSE_LENGTH) this.shortLineCount++;
       if (isBold) this.boldWeight += weight;
       if (isMonospace) this.monospaceWeight += weight;
     }
@@ -40,6 +53,7 @@ export class BodyStyleCounter {
     }
     return {
       fontSize: bodyHalfPoints / 2,
+      isTabular: this.shortLineCount > MIN_TABULAR_SHARE * this.lineCount,
       isBold: this.boldWeight > this.totalWeight / 2,
       isMonospace: this.monospaceWeight > 0.8 * this.totalWeight,
     };

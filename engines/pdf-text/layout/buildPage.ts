@@ -1,13 +1,18 @@
 import { sortVisually } from './bidi';
-import { countCharacters, isHangul, isRightToLeft, isUnspacedScript } from './characters';
+import { countCharacters, isComplexScript, isRightToLeft } from './characters';
 import { composeLine } from './composeLine';
+import type { LineContext } from './composeLine';
 import { attachDropCaps } from './dropCaps';
 import { correctFontSizes } from './fontSizes';
-import { findFragments } from './fragments';
+import { findFragments, getLength } from './fragments';
 import type { Fragment } from './fragments';
 import { turnRectangle, turnSize } from './geometry';
 import { joinFragments } from './joinFragments';
-import type { Line, Page, PageContent, PageFrame, Rectangle } from './types';
+import { findLineNumbers } from './lineNumbers';
+import { LineTextWriter } from './lineText';
+import { findRubyLines } from './ruby';
+import { dropFalseSpaces } from './spaces';
+import type { Line, Page, PageContent, Rectangle } from './types';
 import { turnVerticalText } from './verticalText';
 
 const DIAGONAL_GROUP = 4;
@@ -18,37 +23,52 @@ const MAX_OVERPRINT_OFFSET_EMS = 0.2;
 export function buildPage(content: PageContent, pageNumber: number): Page {
   let { characters } = content;
   correctFontSizes(characters);
-  if (countCharacters(characters, (code) => isUnspacedScript(code) || isHangul(code)) > 0) {
+  const hasComplexScript = countCharacters(characters, isComplexScript) > 0;
+  if (hasComplexScript) {
+    dropFalseSpaces(characters);
     turnVerticalText(characters, content.width);
   }
-  const rightToLeftCount = countCharacters(characters, isRightToLeft);
+  const rightToLeftCount = hasComplexScript ? countCharacters(characters, isRightToLeft) : 0;
   if (rightToLeftCount > 0) characters = sortVisually(characters);
   const isRightToLeftPage = rightToLeftCount > characters.count / 2;
 
-  const groups: Fragment[][] = [[], [], [], [], []];
-  const characterCounts = [0, 0, 0, 0];
-  for (const fragment of findFragments(characters)) {
-    const { direction, isDiagonal } = fragment.style;
-    groups[isDiagonal ? DIAGONAL_GROUP : direction]!.push(fragment);
-    if (!isDiagonal) characterCounts[direction]! += fragment.end - fragment.start;
-  }
+  const groups = groupByDirection(findFragments(characters));
+  const characterCounts = groups
+    .slice(0, DIAGONAL_GROUP)
+    .map((group) => group.reduce((sum, fragment) => sum + getLength(fragment), 0));
   const mainDirection = characterCounts.indexOf(Math.max(...characterCounts));
 
-  const frame: PageFrame = { pageNumber, width: content.width, height: content.height, rotation: content.rotation };
-  const [mainLines, turnedLines]: [Line[], Line[]] = [[], []];
-  groups.forEach((fragments, group) => {
-    const rows =
-      group === DIAGONAL_GROUP ? fragments.map((fragment) => [fragment]) : joinFragments(fragments, characters);
-    for (const row of rows) {
-      const line = composeLine(row, characters, frame, isRightToLeftPage);
-      if (line) (group === mainDirection ? mainLines : turnedLines).push(line);
-    }
-  });
+  const context: LineContext = {
+    characters,
+    // A space takes a unit too.
+    writer: new LineTextWriter(Math.ceil(1.3 * characters.count)),
+    page: { pageNumber, width: content.width, height: content.height, rotation: content.rotation },
+    hasRightToLeftText: rightToLeftCount > 0,
+    isRightToLeftPage,
+  };
+  const composeLines = (rows: Fragment[][]): Line[] =>
+    rows.map((row) => composeLine(row, context)).filter((line) => line !== undefined);
+  const isolateFragments = (fragments: Fragment[]): Fragment[][] => fragments.map((fragment) => [fragment]);
+
+  const numbers = new Set(findLineNumbers(groups[mainDirection]!, characters));
+  const lineNumbers = composeLines(isolateFragments([...numbers]));
+  const mainLines = composeLines(
+    joinFragments(
+      groups[mainDirection]!.filter((fragment) => !numbers.has(fragment)),
+      characters,
+    ),
+  );
   mainLines.sort((first, second) => first.baseline - second.baseline || first.left - second.left);
-  turnedLines.sort((first, second) => first.drawIndex - second.drawIndex);
+  const turnedLines = groups.flatMap((fragments, group) => {
+    if (group === mainDirection || fragments.length === 0) return [];
+    return composeLines(group === DIAGONAL_GROUP ? isolateFragments(fragments) : joinFragments(fragments, characters));
+  });
 
   const { width, height } = turnSize(content, mainDirection);
-  const lines = attachDropCaps(mainLines.filter((_, index) => !isOverprinted(mainLines, index)));
+  const rubyLines = new Set(hasComplexScript ? findRubyLines(mainLines) : []);
+  const lines = attachDropCaps(
+    mainLines.filter((line, index) => !rubyLines.has(line) && !isOverprinted(mainLines, index)),
+  );
   const graphics =
     mainDirection === 0
       ? content.graphics
@@ -57,7 +77,14 @@ export function buildPage(content: PageContent, pageNumber: number): Page {
           kind: 'shape' as const,
         }));
   if (isRightToLeftPage) for (const rectangle of [...lines, ...graphics]) mirrorRectangle(rectangle, width);
-  return { pageNumber, width, height, lines, turnedLines, graphics };
+  return { pageNumber, width, height, lines, turnedLines, annotationLines: [...lineNumbers, ...rubyLines], graphics };
+}
+
+function groupByDirection(fragments: Fragment[]): Fragment[][] {
+  const groups: Fragment[][] = [[], [], [], [], []];
+  for (const fragment of fragments)
+    groups[fragment.style.isDiagonal ? DIAGONAL_GROUP : fragment.style.direction]!.push(fragment);
+  return groups;
 }
 
 function isOverprinted(lines: Line[], index: number): boolean {

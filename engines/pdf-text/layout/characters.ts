@@ -1,5 +1,13 @@
 import type { Characters } from './types';
 
+export const NO_SPACE = 0;
+/** The file draws it, or PDFium has added it for a gap. Only spaces beside a complex script are told apart. */
+export const UNVERIFIED_SPACE = 1;
+export const DRAWN_SPACE = 2;
+
+/** From Hebrew on, a character can be a mark, a shaped glyph, or be set vertically. */
+export const FIRST_COMPLEX_SCRIPT = 0x590;
+
 export function allocateCharacters(capacity: number): Characters {
   return {
     count: 0,
@@ -7,7 +15,8 @@ export function allocateCharacters(capacity: number): Characters {
     lefts: new Float32Array(capacity),
     rights: new Float32Array(capacity),
     baselines: new Float32Array(capacity),
-    hasSpaceBefore: new Uint8Array(capacity),
+    spaces: new Uint8Array(capacity),
+    spaceCentres: new Float32Array(capacity),
     styles: [],
   };
 }
@@ -43,4 +52,10 @@ export function countCharacters({ codePoints, count }: Characters, predicate: (c
     if (codePoint > 0x7f && predicate(codePoint)) matchCount++;
   }
   return matchCount;
+}
+
+/** Leaves out the extended Latin and Greek, punctuation and symbols that lie above `FIRST_COMPLEX_SCRIPT`. */
+export function isComplexScript(codePoint: number): boolean {
+  if (codePoint < 0x2e80) return codePoint >= FIRST_COMPLEX_SCRIPT && codePoint < 0x1e00;
+  return codePoint < 0xd800 || isUnspacedScript(codePoint) || isRightToLeft(codePoint);
 }

@@ -20,7 +20,7 @@ export function attachDropCaps(lines: Line[]): Line[] {
     const [firstLine] = linesBeside;
     if (!firstLine) return true;
     firstLine.text = initial.text + firstLine.text;
-    firstLine.edges = [...initial.edges, ...firstLine.edges];
+    firstLine.edges = Float32Array.from([...initial.edges, ...firstLine.edges]);
     firstLine.hasDropCap = true;
     // The lines beside the initial are not indented paragraphs.
     for (const line of linesBeside) line.left = initial.left;

@@ -1,11 +1,16 @@
-import { MAX_BASELINE_SHIFT_EMS, MAX_WORD_GAP_EMS, MIN_DROP_CAP_RATIO } from './fragments';
+import { getFragmentText, getLength, MAX_BASELINE_SHIFT_EMS, MAX_WORD_GAP_EMS, MIN_DROP_CAP_RATIO } from './fragments';
 import type { Fragment } from './fragments';
+import { isSameSize } from './geometry';
 import { MARKER_ONLY } from './patterns';
 import type { Characters } from './types';
 
 /** The farthest that a list marker or a section number stands from its text. */
 const MAX_MARKER_GAP_EMS = 4;
 const MAX_MARKER_LENGTH = 8;
+/** Fragments that are not drawn one after the other are one line only when they are this close. */
+const MAX_UNORDERED_GAP_EMS = 0.45;
+/** The limits of an inline sum are drawn between the two halves of their line. */
+const MAX_SYMBOL_COUNT = 6;
 /** A justified space is wider than this only between lines that span it. */
 const WIDE_GAP_EMS = 2.5;
 /** A gutter is followed for this distance up and down. */
@@ -17,11 +22,12 @@ const MAX_SEARCH_COUNT = 200;
 /** Groups the fragments of one direction into lines, each from left to right. */
 export function joinFragments(fragments: Fragment[], characters: Characters): Fragment[][] {
   const sorted = [...fragments].sort((first, second) => first.baseline - second.baseline);
+  const hasCode = fragments.some(({ style }) => !style.font.isMonospace);
   const nextFragments = new Map<Fragment, Fragment>();
   const followers = new Set<Fragment>();
   sorted.forEach((fragment, index) => {
     const next = findRightNeighbor(sorted, index);
-    if (!next || followers.has(next) || !isSameLine(sorted, index, next, characters)) return;
+    if (!next || followers.has(next) || !isSameLine(sorted, index, next, characters, hasCode)) return;
     nextFragments.set(fragment, next);
     followers.add(next);
   });
@@ -53,24 +59,43 @@ function findRightNeighbor(sorted: Fragment[], index: number): Fragment | undefi
   return nearest;
 }
 
-function isSameLine(sorted: Fragment[], index: number, next: Fragment, characters: Characters): boolean {
+function isSameLine(
+  sorted: Fragment[],
+  index: number,
+  next: Fragment,
+  characters: Characters,
+  hasCode: boolean,
+): boolean {
   const fragment = sorted[index]!;
-  const length = fragment.end - fragment.start;
   const em = Math.max(fragment.fontSize, next.fontSize);
   const gapEms = (next.left - fragment.right) / em;
-  const isDrawnInOrder = next.start === fragment.end || fragment.start === next.end;
-  if (length <= 2 && fragment.fontSize > MIN_DROP_CAP_RATIO * next.fontSize) return false;
-  if (gapEms < (isDrawnInOrder ? MAX_WORD_GAP_EMS : 0.45)) return true;
-
-  if (length <= MAX_MARKER_LENGTH && gapEms < MAX_MARKER_GAP_EMS && next.end - next.start > 2) {
-    const text = String.fromCodePoint(...characters.codePoints.subarray(fragment.start, fragment.end));
-    const firstCode = characters.codePoints[next.start]!;
-    const isNumberPair =
-      /\d$/.test(text) && (firstCode < 0x41 ? !/["'([]/.test(String.fromCharCode(firstCode)) : !isDrawnInOrder);
-    if (MARKER_ONLY.test(text) && !isNumberPair) return true;
+  const isDrawnInOrder = Math.abs(next.start - fragment.end) <= MAX_SYMBOL_COUNT || fragment.start === next.end;
+  const [smaller, larger] = fragment.fontSize < next.fontSize ? [fragment, next] : [next, fragment];
+  if (
+    larger.fontSize > MIN_DROP_CAP_RATIO * smaller.fontSize &&
+    (getLength(larger) <= 2 || getLength(smaller) > MAX_MARKER_LENGTH)
+  ) {
+    return false;
   }
+  if (!isDrawnInOrder && !isSameSize(fragment.fontSize, next.fontSize) && getLength(smaller) > MAX_MARKER_LENGTH)
+    return false;
+  if (gapEms < (isDrawnInOrder ? MAX_WORD_GAP_EMS : MAX_UNORDERED_GAP_EMS)) return true;
+  if (gapEms < MAX_MARKER_GAP_EMS && isMarkerOf(fragment, next, characters, isDrawnInOrder)) return true;
   if (Math.abs(next.baseline - fragment.baseline) > 0.2 * em && gapEms > 1.5) return false;
+  // Code aligns its comments and arguments with spaces.
+  if (hasCode && isDrawnInOrder && fragment.style.font.isMonospace && next.style.font.isMonospace) return true;
   return (isDrawnInOrder || gapEms < 1) && !isGutter(sorted, index, next, em);
+}
+
+function isMarkerOf(marker: Fragment, next: Fragment, characters: Characters, isDrawnInOrder: boolean): boolean {
+  if (getLength(marker) > MAX_MARKER_LENGTH || getLength(next) <= 2) return false;
+  const text = getFragmentText(marker, characters);
+  if (!MARKER_ONLY.test(text)) return false;
+  // A bare number is also a table cell, or a page number in the column before.
+  return (
+    !/\d$/.test(text) ||
+    (isDrawnInOrder && /^["'‘“([\p{L}]/u.test(String.fromCodePoint(characters.codePoints[next.start]!)))
+  );
 }
 
 /** Whether the gap between two fragments belongs to a channel of white space between columns or table cells. */
@@ -93,7 +118,8 @@ function isGutter(sorted: Fragment[], index: number, next: Fragment, em: number)
       const spaceOnLeft = other.left - left;
       const spaceOnRight = right - other.right;
       if (Math.max(spaceOnLeft, spaceOnRight) < MAX_WORD_GAP_EMS * em) {
-        isSpanned ||= distanceEms < 2;
+        // Wide justified spaces can line up in two rows, but the third closes the channel.
+        isSpanned ||= distanceEms < (leftEdges.length > 1 ? 3.5 : 2);
         break;
       }
       if (spaceOnRight > spaceOnLeft) {

@@ -1,8 +1,8 @@
 /** Ligatures, presentation forms, radicals that stand in for ideographs, and mathematical letters. */
 const COMPATIBILITY_FORM =
   /[\u0132\u0133\u017F\u2E80-\u2FDF\uFB00-\uFDFF\uFE10-\uFE19\uFE30-\uFE4F\uFE70-\uFEFC\u{1D400}-\u{1D7FF}]/u;
-/** Controls, zero-width spaces, direction marks, the Arabic justification stroke and unmapped glyphs. */
-const INVISIBLE = /[\p{Cc}\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\u0640\uFEFF\uFFFC-\uFFFF]/u;
+/** Controls, soft hyphens, zero-width spaces, direction marks, the Arabic justification stroke and unmapped glyphs. */
+const INVISIBLE = /[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\u0640\uFEFF\uFFFC-\uFFFF]/u;
 /** Symbol and Wingdings codes in the private use area; nearly all of them are list bullets. */
 const SYMBOL_FONT_BULLET = /[\uF06C\uF06E\uF071\uF075\uF076\uF0A7\uF0A8\uF0B7\uF0D8\uF0FC]/;
 
@@ -33,7 +33,7 @@ const cache = new Map<number, string>();
 export function normalizeCharacter(codePoint: number): string {
   let text = cache.get(codePoint);
   if (text !== undefined) return text;
-  text = codePoint <= 0x10ffff ? String.fromCodePoint(codePoint) : '';
+  text = String.fromCodePoint(codePoint);
   if (INVISIBLE.test(text)) text = '';
   else if (SYMBOL_FONT_BULLET.test(text)) text = '•';
   else if (COMPATIBILITY_FORM.test(text)) text = text.normalize('NFKC').trim();

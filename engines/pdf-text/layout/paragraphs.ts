@@ -1,12 +1,22 @@
 import type { BlockKind } from '../../../src/domain/readingText/format';
 import { isUnspacedScript } from './characters';
 import { getBounds, getWidth } from './geometry';
-import { BULLET_START, endsSentence, LIST_ITEM_START, LOWERCASE_START } from './patterns';
+import {
+  BULLET_START,
+  CONTENTS_ENTRY_END,
+  endsSentence,
+  LIST_ITEM_START,
+  LOWERCASE_START,
+  NOTE_MARK_START,
+} from './patterns';
 import type { Block, Line, Rectangle } from './types';
 
 const DEFAULT_LEADING_EMS = 1.3;
 /** Baselines further apart than this multiple of the usual leading have paragraph spacing between them. */
 const PARAGRAPH_SPACING_RATIO = 1.18;
+const MIN_WRAPPED_WIDTH_EMS = 12;
+/** The ends of unjustified lines differ by up to this. */
+const MAX_RAG_EMS = 4;
 const MIN_INDENT_EMS = 0.6;
 /** A line narrower than this share of its column was ended on purpose, even without punctuation. */
 const SHORT_LINE_SHARE = 0.7;
@@ -57,7 +67,10 @@ export function splitParagraphs(stack: Line[], pageLeadingEms: number): Block[] 
 export function hasRoomForWord(line: Line, next: Line, columnRight: number): boolean {
   const spaceOffset = next.text.indexOf(' ');
   const wordLength = isUnspacedScript(next.text.charCodeAt(0)) ? 1 : spaceOffset < 0 ? next.text.length : spaceOffset;
-  const wordWidth = Math.abs(next.edges[2 * wordLength - 1]! - next.edges[0]!);
+  const wordWidth = Math.max(
+    next.edges[2 * wordLength - 1]! - next.edges[0]!,
+    next.edges[1]! - next.edges[2 * wordLength - 2]!,
+  );
   return line.right + wordWidth + line.fontSize < columnRight;
 }
 
@@ -68,13 +81,21 @@ function startsParagraph(stack: Line[], start: number, index: number, column: Re
   const distanceEms = (line.baseline - above.baseline) / Math.max(em, above.fontSize);
   if (distanceEms > PARAGRAPH_SPACING_RATIO * leadingEms + 0.02) return true;
   if (line.isMonospace && above.isMonospace && isCodeStack(stack, start, index)) return false;
-  if (line.hasDropCap || BULLET_START.test(line.text)) return true;
+  if (line.hasDropCap || BULLET_START.test(line.text) || CONTENTS_ENTRY_END.test(above.text)) return true;
+
+  if (NOTE_MARK_START.test(line.text) && hasRoomForWord(above, line, column.right)) return true;
 
   const isAfterSentence = endsSentence(above.text);
-  const isAfterShortLine = hasRoomForWord(above, line, column.right);
+  const isAfterShortLine = hasRoomForWord(above, line, findRightEdge(stack, index - 1, column));
   const isInList = LIST_ITEM_START.test(stack[start]!.text);
-  if (LIST_ITEM_START.test(line.text) && (isAfterSentence || isAfterShortLine || isInList)) return true;
-  if (line.isBold !== above.isBold || line.isMonospace !== above.isMonospace) {
+  const isInParentheses = above.text.lastIndexOf('(') > above.text.lastIndexOf(')');
+  if (LIST_ITEM_START.test(line.text) && !isInParentheses && (isAfterSentence || isAfterShortLine || isInList))
+    return true;
+  if (
+    line.isBold !== above.isBold ||
+    line.style.font.isItalic !== above.style.font.isItalic ||
+    line.isMonospace !== above.isMonospace
+  ) {
     if (isAfterShortLine || (line.isBold && isAfterSentence)) return true;
   }
   if (LOWERCASE_START.test(line.text) && !(isAfterSentence && isAfterShortLine)) return false;
@@ -91,6 +112,18 @@ function startsParagraph(stack: Line[], start: number, index: number, column: Re
   if (!isAfterShortLine) return false;
   if (isAfterSentence) return true;
   return getWidth(above) < SHORT_LINE_SHARE * getWidth(column) && isSecondLine && !/[,;-]$/.test(above.text);
+}
+
+/** Text that wraps round a picture has a right edge of its own, which the lines on both sides of `index` share. */
+function findRightEdge(stack: Line[], index: number, column: Rectangle): number {
+  const line = stack[index]!;
+  const [before, after] = [stack[index - 1] ?? stack[index + 2], stack[index + 1]];
+  if (!before || !after || getWidth(line) < MIN_WRAPPED_WIDTH_EMS * line.fontSize) return column.right;
+  const isNarrowed =
+    Math.abs(before.right - after.right) < MAX_RAG_EMS * line.fontSize &&
+    !endsSentence(before.text) &&
+    !endsSentence(after.text);
+  return isNarrowed ? Math.max(before.right, after.right) : column.right;
 }
 
 /** A document typed wholly in a monospaced font has prose, not code, in it. */

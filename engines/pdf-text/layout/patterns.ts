@@ -12,10 +12,16 @@ export const LIST_ITEM_START = new RegExp(`^(?:${BULLET}|(?:${DASH}|${ENUMERATOR
 export const MARKER_ONLY = new RegExp(`^(?:${BULLET}|${DASH}|o|${ENUMERATOR}|[A-Z\\d]\\d{0,2}(?:\\.\\d{1,2})*\\.?)$`);
 
 /** The end of a sentence or of a clause that introduces something, with closing quotes and a footnote mark. */
-export const SENTENCE_END = /[.!?:…。！？：؟।][\s"'’”»)\]」』）]*(?:[\d⁰¹²³⁴-⁹*†]{1,3}|\[[\d,– -]+\])?$/;
+const SENTENCE_END = /[.!?:…。！？：؟।][\s"'’”»)\]」』）]*(?:[\d⁰¹²³⁴-⁹*†]{1,3}|\[[\d,– -]+\])?$/;
 export const LOWERCASE_START = /^[("'‘“]?\p{Ll}/u;
+export const NOTE_MARK_START = /^[⁰¹²³⁴-⁹*∗†‡]/;
+export const CONTENTS_ENTRY_END = / … \S+$/;
 export const LETTER = /\p{L}/u;
 
-/** Only the last characters can match `SENTENCE_END`; searching the whole line for it is slow. */
-export const endsSentence = (text: string): boolean =>
-  SENTENCE_END.test(text.slice(-12)) && !/\d\.\d+$/.test(text.slice(-6));
+export function endsSentence(text: string): boolean {
+  const lastCode = text.charCodeAt(text.length - 1);
+  // Most lines end in a lower-case letter, and only the last characters of the rest can match.
+  if (lastCode >= 0x61 && lastCode <= 0x7a) return false;
+  const ending = text.slice(-12);
+  return SENTENCE_END.test(ending) && !/\d[.:]\d+$/.test(ending);
+}

@@ -3,25 +3,57 @@ import type { Block } from './types';
 
 /** Columns narrower than this are labels, numbers or cells, and are read across. */
 const MIN_COLUMN_WIDTH_EMS = 8;
-const MAX_DEPTH = 24;
+/** Columns of running text are at least this share of each other's width. */
+const EQUAL_WIDTH_SHARE = 0.6;
+const MIN_SECTION_GAP_EMS = 2;
+/** Bound the work on a page of thousands of scattered labels. */
+const MAX_DEPTH = 16;
+const MAX_BLOCK_COUNT = 400;
 
-/** Orders blocks by recursive cuts: into columns where a gutter runs the full height, else into bands. */
+const getDrawStart = (block: Block): number => block.lines[0]!.drawStart;
+const isWide = (block: Block): boolean => getWidth(block) > MIN_COLUMN_WIDTH_EMS * block.fontSize;
+const sortByDrawing = (blocks: Block[]): Block[] =>
+  [...blocks].sort((first, second) => getDrawStart(first) - getDrawStart(second));
+
+/** Most writers draw text in reading order, so that order stands wherever the geometry allows it. */
 export function orderBlocks(blocks: Block[], depth = 0): Block[] {
-  if (blocks.length <= 1) return blocks;
-  if (depth < MAX_DEPTH) {
-    const columns = splitColumns(blocks);
-    const bands = splitBands(blocks);
-    let parts = columns;
-    if (columns.length === 1) parts = mergeColumnBands(bands);
-    else if (bands.length > 1 && !isReadByColumn(columns)) parts = bands;
-    else if (bands.length > 1) parts = splitAtDrawingOrder(bands, columns);
-    if (parts.length > 1) return parts.flatMap((part) => orderBlocks(part, depth + 1));
-  }
-  // Text that wraps round a picture or overlaps has no clean cut; it is usually drawn in reading order.
-  return [...blocks].sort((first, second) => getDrawIndex(first) - getDrawIndex(second));
+  const drawn = sortByDrawing(blocks);
+  if (blocks.length > MAX_BLOCK_COUNT || depth >= MAX_DEPTH || isReadable(drawn)) return drawn;
+  const parts = cutRegion(blocks);
+  return parts.length > 1
+    ? parts.flatMap((part) => orderBlocks(part, depth + 1))
+    : [...blocks].sort((first, second) => first.top - second.top);
 }
 
-const getDrawIndex = (block: Block): number => block.lines[0]!.drawIndex;
+/** Whether a reader could follow `blocks`: each step goes down or right, and no block lies over an earlier one. */
+function isReadable(blocks: Block[]): boolean {
+  for (let index = 1; index < blocks.length; index++) {
+    const [previous, block] = [blocks[index - 1]!, blocks[index]!];
+    const em = block.fontSize;
+    const isToRight = block.left > (previous.left + previous.right) / 2;
+    if (!isToRight && block.bottom < previous.top + em / 2) return false;
+    if (block.right < previous.left && block.top < previous.bottom - em && isWide(previous)) return false;
+    // Columns that are drawn row by row alternate line by line.
+    if (getDrawStart(block) < previous.lines.at(-1)!.drawStart && previous.lines.length > 1) return false;
+    const isBeside = isToRight && Math.abs(block.top - previous.top) < em / 2 && isWide(block) && isWide(previous);
+    if (isBeside && previous.lines.length === 1) return false;
+    for (let earlier = 0; earlier < index; earlier++) {
+      const other = blocks[earlier]!;
+      if (block.bottom < other.top + em / 2 && getHorizontalOverlap(block, other) > 2 * em) return false;
+    }
+  }
+  return true;
+}
+
+/** Cuts into columns where a gutter runs the full height, else into bands. */
+function cutRegion(blocks: Block[]): Block[][] {
+  const columns = splitColumns(blocks);
+  const bands = splitBands(blocks);
+  if (columns.length === 1) return mergeColumnBands(bands);
+  if (bands.length === 1) return columns;
+  if (!isReadByColumn(columns)) return bands;
+  return splitStackedSections(bands, columns) ?? columns;
+}
 
 function splitAlong(blocks: Block[], start: 'left' | 'top', end: 'right' | 'bottom', overlapEms: number): Block[][] {
   const groups: Block[][] = [];
@@ -37,41 +69,33 @@ function splitAlong(blocks: Block[], start: 'left' | 'top', end: 'right' | 'bott
 const splitColumns = (blocks: Block[]): Block[][] => splitAlong(blocks, 'left', 'right', 0);
 const splitBands = (blocks: Block[]): Block[][] => splitAlong(blocks, 'top', 'bottom', 0.2);
 
-/** Columns of text are read one by one; a column of labels beside their descriptions is read row by row. */
+/** Columns of text are read one by one; a column of labels or numbers is read across, with its neighbour. */
 function isReadByColumn(columns: Block[][]): boolean {
-  const isTextColumn = (column: Block[]): boolean =>
-    column.some((block) => block.lines.length > 1 && getWidth(block) > MIN_COLUMN_WIDTH_EMS * block.fontSize);
-  if (columns.every(isTextColumn)) return true;
-  const isWide = (column: Block[]): boolean => getWidth(getBounds(column)) > MIN_COLUMN_WIDTH_EMS * column[0]!.fontSize;
-  if (countSwitches(columns) < columns.length)
-    return columns.every((column) => isWide(column) || column.length > 1) && !hasRowPairs(columns);
-  return false;
-}
-
-/** Whether a narrow column only holds numbers or labels for the lines of its neighbour. */
-function hasRowPairs(columns: Block[][]): boolean {
-  return columns.some((column) => column.every((block) => getWidth(block) < 3 * block.fontSize));
+  const textColumns = columns.filter((column) => column.some((block) => isWide(block) && block.lines.length > 1));
+  if (textColumns.length >= 2) return true;
+  if (!columns.every((column) => column.some(isWide))) return false;
+  const widths = columns.map((column) => getWidth(getBounds(column)));
+  const hasEqualWidths = Math.min(...widths) > EQUAL_WIDTH_SHARE * Math.max(...widths);
+  return (hasEqualWidths && columns.every((column) => column.length > 1)) || countSwitches(columns) < columns.length;
 }
 
 /** How often the drawing order moves from one group to another. */
 function countSwitches(groups: Block[][]): number {
-  const entries = groups.flatMap((group, groupIndex) =>
-    group.map((block) => ({ groupIndex, drawIndex: getDrawIndex(block) })),
-  );
-  entries.sort((first, second) => first.drawIndex - second.drawIndex);
-  return entries.filter((entry, index) => index > 0 && entry.groupIndex !== entries[index - 1]!.groupIndex).length;
+  const groupIndexes = new Map(groups.flatMap((group, index) => group.map((block) => [block, index] as const)));
+  const sequence = sortByDrawing(groups.flat()).map((block) => groupIndexes.get(block));
+  return sequence.filter((groupIndex, index) => index > 0 && groupIndex !== sequence[index - 1]).length;
 }
 
-/** Two sets of columns, one above the other, can share a gutter: a wide gap that drawing does not cross divides them. */
-function splitAtDrawingOrder(bands: Block[][], columns: Block[][]): Block[][] {
+/** Two sets of columns, one above the other, can share a gutter: a wide gap that drawing crosses once divides them. */
+function splitStackedSections(bands: Block[][], columns: Block[][]): Block[][] | undefined {
+  if (countSwitches(columns) < columns.length) return undefined;
   for (let index = 1; index < bands.length; index++) {
-    const upper = bands.slice(0, index).flat();
-    const gap = getBounds(bands[index]!).top - getBounds(upper).bottom;
-    if (gap < 2 * upper[0]!.fontSize) continue;
-    const lower = bands.slice(index).flat();
-    if (countSwitches([upper, lower]) === 1 && countSwitches(columns) >= columns.length) return [upper, lower];
+    const gap = getBounds(bands[index]!).top - getBounds(bands[index - 1]!).bottom;
+    if (gap < MIN_SECTION_GAP_EMS * bands[index]![0]!.fontSize) continue;
+    const sections = [bands.slice(0, index).flat(), bands.slice(index).flat()];
+    if (countSwitches(sections) === 1) return sections;
   }
-  return columns;
+  return undefined;
 }
 
 /** Rejoins consecutive bands that are parts of the same columns, where gaps in both columns happened to line up. */
@@ -79,7 +103,7 @@ function mergeColumnBands(bands: Block[][]): Block[][] {
   const sections: Block[][] = [];
   let isInColumns = false;
   for (const band of bands) {
-    const hasColumns = band.length > 1 && splitColumns(band).length > 1;
+    const hasColumns = splitColumns(band).length > 1;
     const section = sections.at(-1);
     if (section && (isInColumns || hasColumns) && splitColumns([...section, ...band]).length > 1) {
       section.push(...band);
@@ -90,28 +114,4 @@ function mergeColumnBands(bands: Block[][]): Block[][] {
     }
   }
   return sections;
-}
-
-/** Puts each aside after the body block above it. Footnotes and footers end the page; headers start it. */
-export function insertAsides(body: Block[], asides: Block[]): Block[] {
-  const groups: Block[][] = [[], ...body.map((block) => [block])];
-  const bodyTop = getBounds(body).top;
-  for (const aside of asides) {
-    let groupIndex = 0;
-    if (aside.kind === 'footnote' || aside.kind === 'runningHeader') {
-      groupIndex = aside.bottom < bodyTop ? 0 : body.length;
-    } else {
-      body.forEach((block, index) => {
-        if (
-          block.top < aside.top
-            ? block.left < aside.right
-            : getHorizontalOverlap(block, aside) < 0 && block.left < aside.left
-        ) {
-          groupIndex = index + 1;
-        }
-      });
-    }
-    groups[groupIndex]!.push(aside);
-  }
-  return groups.flat();
 }

@@ -1,148 +1,99 @@
+import { isSmallPrint } from './bodyStyle';
 import { isSameSize } from './geometry';
-import { LETTER, LOWERCASE_START } from './patterns';
-import type { Line, Page } from './types';
+import type { MarginRow, Margins } from './margins';
+import { endsSentence, LETTER, LOWERCASE_START, NOTE_MARK_START } from './patterns';
+import type { Line } from './types';
 
-/** A row of lines near the top or bottom edge of a page. Distances are in points from that edge. */
-export interface MarginRow {
-  lines: Line[];
-  /** The text of each line without its numbers. */
-  keys: string[];
-  distance: number;
-  fontSize: number;
-  /** The white space between this row and the next one inwards. */
-  gap: number;
-}
-
-/** The rows at each edge, outermost first. */
-export interface Margins {
-  height: number;
-  edges: [top: MarginRow[], bottom: MarginRow[]];
-}
-
-const MAX_ROW_COUNT = 4;
-/** Shares of the page height. Uncropped book pages have their headers well inside the sheet. */
-const REPEATED_ZONE = 0.25;
-const UNREPEATED_ZONE = 0.12;
 const POSITION_TOLERANCE_POINTS = 3;
-/** Lines of one paragraph are closer than this. */
-const MIN_SEPARATION_EMS = 0.7;
-/** Larger repeated text is a heading, like the title of consecutive slides. */
+/** Larger repeated text is a heading, like the title of consecutive slides, unless nearly every page has it. */
 const MAX_SIZE_RATIO = 1.2;
+const EVERY_PAGE_SHARE = 0.8;
+const MAX_PAGE_NUMBER_SIZE_RATIO = 1.8;
+/** A header has a left, a centre and a right part; a row with more belongs to a table. */
+const MAX_PART_COUNT = 3;
 
-const ROMAN = '(?=[ivxl])l?x{0,3}(?:ix|iv|v?i{0,3})';
-const NUMBER = `(?:\\p{Nd}{1,4}|${ROMAN})`;
-const PAGE_NUMBER = new RegExp(
-  `^[-–—|[( ]*(?:(?:page|p\\.|seite|página|pagina|第) ?)?${NUMBER}(?: ?(?:/|of|von|de|sur) ?\\d{1,4})?(?: ?[页頁])?[-–—|\\]) ]*$`,
-  'iu',
-);
-/** A page number set off from a title: `12 | Tides`, `Tides • 12`. */
-const LABELLED_PAGE_NUMBER = new RegExp(
-  `^${NUMBER} ?[|•·]|[|•·] ?(?:page )?${NUMBER}$|\\bpage \\d+(?: of \\d+)?$`,
-  'iu',
-);
-const NUMBER_AT_END = /^\d{1,4} | \d{1,4}$/;
-const NUMBERS = new RegExp(`^${ROMAN}\\b|\\b${ROMAN}$|[^\\p{L}]+`, 'gu');
-
-export function findMargins({ lines, height }: Page): Margins {
-  return { height, edges: [collectRows(lines, height, 1), collectRows([...lines].reverse(), height, -1)] };
-}
-
-function collectRows(lines: Line[], height: number, sign: 1 | -1): MarginRow[] {
-  const rows: MarginRow[] = [];
-  for (let start = 0, end = 1; start < lines.length && rows.length < MAX_ROW_COUNT; start = end++) {
-    const first = lines[start]!;
-    const distance = sign === 1 ? first.baseline : height - first.baseline;
-    if (distance > REPEATED_ZONE * height) break;
-    while (end < lines.length && Math.abs(lines[end]!.baseline - first.baseline) < 0.6 * first.fontSize) end++;
-    const rowLines = lines.slice(start, end);
-    const last = rowLines.at(-1)!;
-    const next = lines[end];
-    rows.push({
-      lines: rowLines,
-      keys: rowLines.map(({ text }) => text.toLowerCase().replace(NUMBERS, '')),
-      distance,
-      fontSize: rowLines.reduce((longest, line) => (line.text.length > longest.text.length ? line : longest)).fontSize,
-      gap: !next ? Infinity : sign === 1 ? next.top - last.bottom : last.top - next.bottom,
-    });
-  }
-  return rows;
+interface Evidence {
+  /** The rows at the same position and size on the pages nearby. */
+  peers: MarginRow[];
+  neighborCount: number;
+  bodySize: number;
+  isTop: boolean;
 }
 
 /** Returns the running headers, footers and page numbers of a page, judged against the pages around it. */
 export function findRunningLines(margins: Margins, neighbors: Margins[], bodySize: number): Set<Line> {
-  const runningLines = new Set<Line>();
-  margins.edges.forEach((rows, edge) => {
-    const neighborRows = neighbors.map((neighbor) => neighbor.edges[edge]!);
+  const [topRows = [], bottomRows = []] = margins.edges.map((rows, edge) => {
     let runningCount = 0;
     for (const [index, row] of rows.entries()) {
-      const isOuter = row.distance < UNREPEATED_ZONE * margins.height;
-      const isSeparate = row.gap > MIN_SEPARATION_EMS * Math.min(bodySize, row.fontSize);
-      const peers = neighborRows.flatMap((others) => others.filter((other) => isSamePosition(row, other)));
-      if (isRepeated(row, peers, neighbors.length, bodySize, isOuter)) {
+      const evidence = {
+        peers: findPeers(row, neighbors, edge),
+        neighborCount: neighbors.length,
+        bodySize,
+        isTop: edge === 0,
+      };
+      const isSmall = isSmallPrint(row, bodySize);
+      const isSeparate = row.gap > (isSmall ? 0.7 * row.fontSize : margins.minSeparation);
+      if (isRepeated(row, evidence)) {
         // A repeated line that touches the body is part of it, like a table's header row or a refrain.
-        if (isSeparate || (hasPageNumber(row) && index === 0)) runningCount = index + 1;
-      } else if (
-        index === runningCount &&
-        isSeparate &&
-        isRunningRow(row, rows.slice(0, index), peers, bodySize, isOuter)
-      ) {
+        if (isSeparate || (row.hasPageNumber && index === 0)) runningCount = index + 1;
+        else if (!isSmall && (index > 0 || LOWERCASE_START.test(rows[1]?.lines[0]?.text ?? ''))) break;
+      } else if (index === runningCount && isSeparate && isRunningRow(row, rows.slice(0, index), evidence)) {
         runningCount = index + 1;
       } else break;
     }
-    for (const row of rows.slice(0, runningCount)) for (const line of row.lines) runningLines.add(line);
+    return rows.slice(0, runningCount);
   });
-  return runningLines;
-}
 
-function isSamePosition(row: MarginRow, other: MarginRow): boolean {
-  return (
-    Math.abs(row.distance - other.distance) < POSITION_TOLERANCE_POINTS && isSameSize(row.fontSize, other.fontSize)
-  );
-}
-
-function hasPageNumber({ lines }: MarginRow): boolean {
-  return lines.length <= 3 && lines.some(({ text }) => PAGE_NUMBER.test(text) || LABELLED_PAGE_NUMBER.test(text));
-}
-
-function isRepeated(
-  row: MarginRow,
-  peers: MarginRow[],
-  neighborCount: number,
-  bodySize: number,
-  isOuter: boolean,
-): boolean {
-  const key = row.keys.reduce((longest, other) => (other.length > longest.length ? other : longest));
-  if (key === '')
-    return (
-      hasPageNumber(row) && peers.some((peer) => hasPageNumber(peer) && peer.lines[0]!.text !== row.lines[0]!.text)
-    );
-  const repeatCount = peers.filter((peer) => peer.keys.includes(key)).length;
-  if (row.fontSize > MAX_SIZE_RATIO * bodySize) return isOuter && repeatCount >= Math.max(2, 0.8 * neighborCount);
-  if (row.lines.length > 3) return repeatCount >= Math.max(2, 0.8 * neighborCount) && isOuter;
-  return repeatCount >= (isOuter || row.fontSize < bodySize || hasPageNumber(row) ? 1 : 3);
-}
-
-/** Judges a separate row whose text occurs on no page nearby. */
-function isRunningRow(
-  row: MarginRow,
-  outerRows: MarginRow[],
-  peers: MarginRow[],
-  bodySize: number,
-  isOuter: boolean,
-): boolean {
-  const text = row.lines.map((line) => line.text).join(' ');
-  const isNumbered = (other: MarginRow): boolean => hasPageNumber(other) || NUMBER_AT_END.test(other.lines[0]!.text);
-  const isSetOff = (other: MarginRow): boolean => other.gap > 1.2 * other.fontSize;
-  const runningPeerCount = peers.filter((peer) => isSetOff(peer) && isNumbered(peer)).length;
-  if (row.lines.length > 3 || outerRows.some(hasPageNumber)) return false;
-  if (!LETTER.test(text) || PAGE_NUMBER.test(text)) {
-    return (
-      hasPageNumber(row) && row.fontSize < 1.6 * bodySize && (isOuter || runningPeerCount > 0 || row.gap > 4 * bodySize)
-    );
+  const lines = new Set([...topRows, ...bottomRows].flatMap((row) => row.lines));
+  // Where pages hold nothing but one line each, such as flash cards, that line is the body.
+  if (lines.size === margins.lineCount && neighbors.every(({ lineCount }) => lineCount <= lines.size)) {
+    for (const line of topRows.findLast(({ key }) => key !== '')?.lines ?? []) lines.delete(line);
   }
-  if (row.fontSize > 1.05 * bodySize || outerRows.length > 0) return false;
-  if (hasPageNumber(row)) return isOuter || runningPeerCount > 0;
-  if (isNumbered(row) && isSetOff(row) && runningPeerCount > peers.length / 2 && !text.endsWith('.')) return true;
-  const isSmall = row.fontSize < 0.93 * bodySize;
-  return isOuter && isSmall && isSetOff(row) && !LOWERCASE_START.test(text) && peers.every(isSetOff);
+  return lines;
+}
+
+function findPeers(row: MarginRow, neighbors: Margins[], edge: number): MarginRow[] {
+  const peers: MarginRow[] = [];
+  for (const neighbor of neighbors) {
+    for (const other of neighbor.edges[edge]!) {
+      const isSamePosition = Math.abs(row.distance - other.distance) < POSITION_TOLERANCE_POINTS;
+      if (isSamePosition && isSameSize(row.fontSize, other.fontSize)) peers.push(other);
+    }
+  }
+  return peers;
+}
+
+function isRepeated(row: MarginRow, { peers, neighborCount, bodySize, isTop }: Evidence): boolean {
+  const { key, isOuter, hasPageNumber, fontSize, text } = row;
+  if (key === '') return hasPageNumber && peers.some((peer) => peer.hasPageNumber && peer.text !== text);
+  const repeatCount = peers.filter((peer) => peer.key === key).length;
+  if (repeatCount === 0) return false;
+  if (fontSize > MAX_SIZE_RATIO * bodySize || row.lines.length > MAX_PART_COUNT) {
+    const isNumberedHeading = !hasPageNumber && peers.some((peer) => peer.key === key && peer.text !== text);
+    return isOuter && !isNumberedHeading && repeatCount >= Math.max(2, EVERY_PAGE_SHARE * neighborCount);
+  }
+  const isSmall = isSmallPrint(row, bodySize);
+  if (!isSmall && isTop && !hasPageNumber && endsSentence(text)) return false;
+  return isOuter || isSmall || hasPageNumber || repeatCount >= 3;
+}
+
+/** Judges a separate row whose text occurs on no page nearby. `outerRows` are the running rows between it and the edge. */
+function isRunningRow(row: MarginRow, outerRows: MarginRow[], { peers, bodySize }: Evidence): boolean {
+  const { text, isOuter, hasPageNumber, fontSize } = row;
+  if (row.lines.length > MAX_PART_COUNT || NOTE_MARK_START.test(text)) return false;
+  if (outerRows.some((other) => other.hasPageNumber)) return false;
+  const isSetOff = (other: MarginRow): boolean => other.gap > 1.2 * other.fontSize;
+  const isNumbered = (other: MarginRow): boolean => other.hasPageNumber || /^\d{1,4} | \d{1,4}$/.test(other.text);
+  const numberedPeerCount = peers.filter((peer) => isSetOff(peer) && isNumbered(peer)).length;
+
+  if (row.key === '' || !LETTER.test(text)) {
+    // On its own, a number that could be a year is text.
+    const isPlausible = numberedPeerCount > 0 || (!/^\d{4}$/.test(text) && (isOuter || row.gap > 4 * bodySize));
+    return hasPageNumber && fontSize < MAX_PAGE_NUMBER_SIZE_RATIO * bodySize && isPlausible;
+  }
+  if (fontSize > 1.05 * bodySize || outerRows.length > 0) return false;
+  if (hasPageNumber) return isOuter || numberedPeerCount > 0;
+  if (!isSetOff(row)) return false;
+  if (isNumbered(row) && numberedPeerCount > peers.length / 2 && !text.endsWith('.')) return true;
+  return isOuter && isSmallPrint(row, bodySize) && peers.every(isSetOff);
 }

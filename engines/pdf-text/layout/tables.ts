@@ -7,81 +7,51 @@ import {
   getWidth,
 } from './geometry';
 import { createBlock } from './paragraphs';
-import { LETTER, LOWERCASE_START } from './patterns';
+import { LETTER } from './patterns';
+import { splitRows } from './rows';
+import { findRuledAreas } from './ruledAreas';
 import type { Block, Graphic, Line, Rectangle } from './types';
 
-/** A line this wide is prose; so is a narrower one among wrapped sentences. */
-const MIN_PROSE_WIDTH_EMS = 22;
-const MIN_WRAPPED_WIDTH_EMS = 10;
 const MAX_ROW_SPACING_EMS = 3.2;
-const PAGE_REFERENCE = /(?:^|\. ?)(?:\d{1,4}|[ivxl]{1,6})$/;
+const MIN_TITLE_SIZE_RATIO = 1.5;
+const MAX_SHORT_CELL_LENGTH = 15;
+const PAGE_REFERENCE = /(?:^|… )(\d{1,4}|[ivxl]{1,6})$/i;
 
 interface Grid extends Rectangle {
   rows: Line[][];
 }
 
-export function findProseLines(stacks: Line[][]): Set<Line> {
-  const proseLines = new Set<Line>();
-  for (const stack of stacks) {
-    let wrapCount = 0;
-    let wideCount = 0;
-    stack.forEach((line, index) => {
-      const widthEms = getWidth(line) / line.fontSize;
-      if (widthEms >= MIN_PROSE_WIDTH_EMS) wideCount++;
-      const next = stack[index + 1];
-      // A script without case gives no sign of a wrapped sentence but the line's length.
-      const isWrapped = next && (LOWERCASE_START.test(next.text) || next.text.charCodeAt(0) >= 0x590);
-      if (widthEms >= MIN_WRAPPED_WIDTH_EMS && isWrapped) wrapCount++;
-    });
-    const isProse = wideCount >= stack.length / 3 || wrapCount >= Math.max(1, 0.4 * stack.length);
-    for (const line of stack) {
-      if (isProse || getWidth(line) >= MIN_PROSE_WIDTH_EMS * line.fontSize) proseLines.add(line);
-    }
+/** Returns each table as one block a row. A table shows itself by its rules, or by rows of short aligned cells. */
+export function findTables(lines: Line[], proseLines: Set<Line>, graphics: Graphic[]): Block[][] {
+  const areas = findRuledAreas(lines, proseLines, graphics);
+  for (const grid of groupRows(findCellRows(lines, proseLines), proseLines).filter(isTable)) {
+    const ruledArea = areas.find((area) => getHorizontalOverlap(area, grid) > 0 && getVerticalOverlap(area, grid) > 0);
+    if (ruledArea) extendRectangle(ruledArea, grid);
+    else areas.push(grid);
   }
-  return proseLines;
-}
-
-/** Returns one block for each table row, and the areas of contents lists, whose rows are read as lines. */
-export function findTables(lines: Line[], proseLines: Set<Line>, graphics: Graphic[]): Block[] {
-  const rules = graphics.filter(({ kind }) => kind === 'rule');
-  const grids = groupRows(findRows(lines, proseLines), proseLines).filter((grid) => isTable(grid, rules));
   const usedLines = new Set<Line>();
-  return grids.flatMap((grid) => {
-    const area = extendToRules(grid, rules, proseLines);
-    const cells = lines.filter((line) => !usedLines.has(line) && containsCentre(area, line));
+  return areas.flatMap((area) => {
+    const areaLines = lines.filter((line) => !usedLines.has(line) && containsCentre(area, line));
+    const cellSize = areaLines[areaLines.length >> 1]?.fontSize ?? 0;
+    const cells = areaLines.filter(({ fontSize }) => fontSize < MIN_TITLE_SIZE_RATIO * cellSize);
+    const rows = splitRows(cells);
+    if (rows.length === 0 || isContentsList(rows) || cells.every((cell) => cell.isMonospace)) return [];
     for (const line of cells) usedLines.add(line);
-    return splitRows(cells).map((row) => createBlock('table', row));
+    return [rows.map((row) => createBlock('table', row))];
   });
 }
 
-/** Splits lines, sorted by baseline, into rows that are each sorted from left to right. */
-export function splitRows(lines: Line[]): Line[][] {
-  const rows: Line[][] = [];
-  for (const line of lines) {
-    const row = rows.at(-1);
-    if (row && line.baseline - row[0]!.baseline < 0.4 * line.fontSize) row.push(line);
-    else rows.push([line]);
-  }
-  for (const row of rows) if (row.length > 1) row.sort((first, second) => first.left - second.left);
-  return rows;
-}
-
-/** Returns the runs of two or more short lines that stand side by side. */
-function findRows(lines: Line[], proseLines: Set<Line>): Line[][] {
+/** Returns the runs of two or more short lines that stand side by side with no prose between them. */
+function findCellRows(lines: Line[], proseLines: Set<Line>): Line[][] {
   const runs: Line[][] = [];
-  const shortLines = lines.filter((line) => !proseLines.has(line));
-  if (shortLines.length < 4) return runs;
-  const prose = [...proseLines];
-  for (const row of splitRows(shortLines)) {
+  for (const row of splitRows(lines.filter((line) => !proseLines.has(line)))) {
     if (row.length < 2) continue;
-    const proseBeside = prose.filter((line) => getVerticalOverlap(line, row[0]!) > 0);
-    let run: Line[] = [];
-    for (const cell of row) {
-      const left = run.at(-1)?.right;
-      if (left === undefined || proseBeside.some((line) => line.left >= left && line.right <= cell.left))
-        runs.push((run = []));
-      run.push(cell);
-    }
+    const proseBeside = lines.filter((line) => getVerticalOverlap(line, row[0]!) > 0 && proseLines.has(line));
+    row.forEach((cell, index) => {
+      const left = row[index - 1]?.right;
+      if (left === undefined || proseBeside.some((line) => line.left >= left && line.right <= cell.left)) runs.push([]);
+      runs.at(-1)!.push(cell);
+    });
   }
   return runs.filter((run) => run.length >= 2);
 }
@@ -90,14 +60,12 @@ function groupRows(rows: Line[][], proseLines: Set<Line>): Grid[] {
   const grids: Grid[] = [];
   for (const row of rows) {
     const bounds = getBounds(row);
-    const grid = grids.find((candidate) => {
-      const between = { ...bounds, top: candidate.bottom, bottom: bounds.top };
-      return (
-        between.bottom - between.top < MAX_ROW_SPACING_EMS * row[0]!.fontSize &&
+    const grid = grids.find(
+      (candidate) =>
+        bounds.top - candidate.bottom < MAX_ROW_SPACING_EMS * row[0]!.fontSize &&
         getHorizontalOverlap(candidate, bounds) > 0 &&
-        !hasSpanningProse(between, proseLines)
-      );
-    });
+        !hasProseBetween(candidate, bounds, proseLines),
+    );
     if (grid) {
       extendRectangle(grid, bounds);
       grid.rows.push(row);
@@ -106,53 +74,32 @@ function groupRows(rows: Line[][], proseLines: Set<Line>): Grid[] {
   return grids;
 }
 
-function hasSpanningProse(area: Rectangle, proseLines: Set<Line>): boolean {
+function hasProseBetween(upper: Rectangle, lower: Rectangle, proseLines: Set<Line>): boolean {
   for (const line of proseLines) {
-    const centre = (line.top + line.bottom) / 2;
-    if (centre > area.top && centre < area.bottom && getHorizontalOverlap(area, line) > 0.6 * getWidth(area))
-      return true;
+    const isBetween = line.baseline > upper.bottom && line.baseline < lower.bottom;
+    if (isBetween && getHorizontalOverlap(lower, line) > 0.5 * Math.min(getWidth(lower), getWidth(line))) return true;
   }
   return false;
 }
 
-function isTable(grid: Grid, rules: Graphic[]): boolean {
-  const { rows } = grid;
-  if (rows.length < 2 || isContentsList(rows) || rows.flat().every((cell) => cell.isMonospace)) return false;
+function isTable({ rows }: Grid): boolean {
+  const isNumber = ({ text }: Line): boolean => /^[^(\p{L}]*\d\P{L}*$/u.test(text);
   const wideRowCount = rows.filter((row) => row.length >= 3).length;
-  const numericRowCount = rows.filter((row) =>
-    row.slice(1).some(({ text }) => /\d/.test(text) && !LETTER.test(text)),
-  ).length;
-  const margin = 2 * rows[0]![0]!.fontSize;
-  const ruleCount = new Set(
-    rules.filter((rule) => containsCentre(grid, rule, margin)).map(({ top }) => Math.round(top)),
-  ).size;
-  if (ruleCount >= 3 || (ruleCount === 2 && wideRowCount >= 2)) return true;
-  if (rows.length === 2) return wideRowCount === 2 && numericRowCount > 0;
+  const numericRowCount = rows.filter((row) => row.slice(1).some(isNumber)).length;
+  if (rows.length <= 2) return wideRowCount === 2 && numericRowCount > 0;
   const cells = rows.flat();
-  const hasShortCells = cells.filter(({ text }) => text.length <= 15).length > 0.6 * cells.length;
+  const hasShortCells = cells.filter(({ text }) => text.length <= MAX_SHORT_CELL_LENGTH).length > 0.6 * cells.length;
   return numericRowCount >= rows.length / 2 || (wideRowCount >= 3 && hasShortCells);
 }
 
 /** Rows of a title and a page number, where the numbers do not decrease. */
 function isContentsList(rows: Line[][]): boolean {
-  const entries = rows.filter(
-    (row) => row.length <= 3 && LETTER.test(row.at(-2)!.text) && PAGE_REFERENCE.test(row.at(-1)!.text),
-  );
-  const numbers = entries.map((row) => Number(/\d+$/.exec(row.at(-1)!.text)?.[0] ?? 0));
+  const numbers = rows.flatMap((row) => {
+    const reference = PAGE_REFERENCE.exec(row.at(-1)!.text)?.[1];
+    const titleCount = row.filter(({ text }) => LETTER.test(text)).length;
+    const isEntry = row.length <= 3 && (row.length === 1 ? titleCount === 1 : LETTER.test(row.at(-2)!.text));
+    return reference && isEntry ? [Number(reference) || 0] : [];
+  });
   const decreaseCount = numbers.filter((number, index) => number < (numbers[index - 1] ?? 0)).length;
-  return entries.length >= 0.7 * rows.length && decreaseCount <= numbers.length / 10;
-}
-
-/** A table's header and its wrapped last row lie outside its complete rows, but inside its rules. */
-function extendToRules(grid: Grid, rules: Graphic[], proseLines: Set<Line>): Rectangle {
-  const area = getBounds([grid]);
-  const reach = MAX_ROW_SPACING_EMS * grid.rows[0]![0]!.fontSize;
-  for (const rule of rules) {
-    if (getHorizontalOverlap(rule, grid) <= 0 || getVerticalOverlap(rule, grid) < -reach) continue;
-    const between = { ...area, top: Math.min(rule.bottom, grid.bottom), bottom: Math.max(rule.top, grid.top) };
-    const isOutside = rule.bottom < grid.top || rule.top > grid.bottom;
-    if (isOutside && !hasSpanningProse(between, proseLines))
-      extendRectangle(area, { ...grid, top: rule.top, bottom: rule.bottom });
-  }
-  return area;
+  return numbers.length >= Math.max(3, 0.6 * rows.length) && decreaseCount <= numbers.length / 10;
 }

@@ -1,4 +1,5 @@
 import type { BlockKind } from '../../../src/domain/readingText/format';
+import type { LineText } from './lineText';
 
 /**
  * Layout coordinates are points in the frame of the text's own direction: x runs along the line and y across it,
@@ -42,7 +43,10 @@ export interface Characters {
   lefts: Float32Array;
   rights: Float32Array;
   baselines: Float32Array;
-  hasSpaceBefore: Uint8Array;
+  /** What stands before each character: `NO_SPACE`, `UNVERIFIED_SPACE` or `DRAWN_SPACE`. */
+  spaces: Uint8Array;
+  /** The x of each `DRAWN_SPACE`. */
+  spaceCentres: Float32Array;
   styles: TextStyle[];
 }
 
@@ -58,12 +62,8 @@ export interface PageContent extends Size {
   graphics: Graphic[];
 }
 
-/** One line of one column, or one line of a table cell. On a right-to-left page, `left` and `right` are mirrored. */
-export interface Line extends Rectangle {
-  /** Normalised, in logical order. */
-  text: string;
-  /** The left and right x of each UTF-16 unit of `text`, never mirrored. */
-  edges: number[];
+/** One line of one column, or one line of a table cell. On a right-to-left page, `left` and `right` are mirrored, and `edges` are not. */
+export interface Line extends Rectangle, LineText {
   baseline: number;
   /** The style of most characters. */
   style: TextStyle;
@@ -73,8 +73,9 @@ export interface Line extends Rectangle {
   isMonospace: boolean;
   /** The first character is an initial several lines tall. */
   hasDropCap: boolean;
-  /** The position in drawing order. */
-  drawIndex: number;
+  /** The range of its characters in drawing order; `drawEnd` is exclusive. */
+  drawStart: number;
+  drawEnd: number;
   page: PageFrame;
 }
 
@@ -89,8 +90,10 @@ export interface Page extends Size {
   pageNumber: number;
   /** The lines in the main direction, sorted by baseline. */
   lines: Line[];
-  /** The lines in every other direction, in drawing order. */
+  /** The lines in every other direction. */
   turnedLines: Line[];
+  /** Line numbers and ruby. */
+  annotationLines: Line[];
   graphics: Graphic[];
 }
 

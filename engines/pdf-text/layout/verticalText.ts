@@ -25,7 +25,8 @@ export function turnVerticalText(characters: Characters, pageWidth: number): voi
   let stackedCount = 0;
   for (let start = 0, end = 1; start < count; start = end++) {
     while (end < count && isBelowPrevious(end)) end++;
-    const runSquareCount = codePoints.subarray(start, end).filter(isSquare).length;
+    let runSquareCount = 0;
+    for (let index = start; index < end; index++) if (isSquare(codePoints[index]!)) runSquareCount++;
     squareCount += runSquareCount;
     if (runSquareCount === 0 || styles[start]!.direction !== 0) continue;
     if (end - start >= MIN_VERTICAL_RUN_LENGTH) stackedCount += runSquareCount;

@@ -1,0 +1,98 @@
+import { isSmallPrint } from './bodyStyle';
+import { containsCentre, getHeight, getHorizontalOverlap, getWidth, isSameSize } from './geometry';
+import { createBlock } from './paragraphs';
+import { endsSentence, LETTER, LIST_ITEM_START } from './patterns';
+import type { Block, Line, Page } from './types';
+
+const LABEL_WORD =
+  'fig(?:ure|ura)?|tab(?:le|leau|elle|la)?|abb(?:ildung)?|chart|diagram|graph|exhibit|plate|scheme|photo|map';
+const CAPTION_LABEL = new RegExp(
+  `^(?:(?:supplementary |appendix )?(?:${LABEL_WORD})\\.? ?(?:[A-Z]?[.-]?\\d+(?:[.-]\\d+)*[a-z]?|[IVX]+\\b)|(?:[图圖図表표]|그림) ?\\d+(?:[.-]\\d+)*)`,
+  'i',
+);
+/** After the label, a sentence about the figure goes on in lower case or with a comma: `Table 2 shows`. */
+const CAPTION_SEPARATOR = /^(?:$| ?[.:：|–—-]| [^\p{Ll}(])/u;
+const ORNAMENT = /^[-–—_*•·■□●○◆❦⁂\u00AD\uE000-\uF8FF ]+$/;
+const MAX_LABEL_ONLY_LENGTH = 13;
+/** A larger drawing is the page's background. */
+const MAX_DRAWING_AREA_SHARE = 0.6;
+const MAX_FIGURE_LABEL_WORD_COUNT = 4;
+const MAX_FIGURE_LABEL_DISTANCE_EMS = 3;
+const MIN_FIGURE_LABEL_COUNT = 3;
+/** Labels further apart than this belong to different figures. */
+const MAX_FIGURE_GAP_EMS = 8;
+
+export function isCaptionStart(text: string): boolean {
+  const label = CAPTION_LABEL.exec(text)?.[0];
+  return label !== undefined && text[0] === text[0]!.toUpperCase() && CAPTION_SEPARATOR.test(text.slice(label.length));
+}
+
+/** Marks the blocks that start with a label such as `Figure 2.`, and the block in which such a caption goes on. */
+export function markCaptions(blocks: Block[], bodySize: number): void {
+  for (const caption of blocks) {
+    const { lines, fontSize } = caption;
+    if (!isCaptionStart(lines[0]!.text)) continue;
+    caption.kind = 'caption';
+    const isLabelOnly = lines.length === 1 && lines[0]!.text.length <= MAX_LABEL_ONLY_LENGTH;
+    if (!isLabelOnly && !isSmallPrint(caption, bodySize)) continue;
+    const rest = blocks.find(
+      (block) =>
+        block.top > caption.top &&
+        block.top - caption.bottom < 0.6 * fontSize &&
+        getHorizontalOverlap(block, caption) > 0 &&
+        (isSameSize(block.fontSize, fontSize) || isSmallPrint(block, bodySize)),
+    );
+    if (rest) rest.kind = 'caption';
+  }
+}
+
+/** A lone dash or ornament has nothing to read, and would divide the paragraph round it. */
+export function markOrnaments(blocks: Block[]): void {
+  for (const block of blocks)
+    if (block.lines.length === 1 && ORNAMENT.test(block.lines[0]!.text)) block.kind = 'caption';
+}
+
+/** Replaces the labels of each chart or diagram (numbers and short small print on or beside a drawing) by one block. */
+export function groupFigureLabels(blocks: Block[], page: Page, proseLines: Set<Line>, bodySize: number): Block[] {
+  const drawings = page.graphics.filter(
+    (graphic) => getWidth(graphic) * getHeight(graphic) < MAX_DRAWING_AREA_SHARE * page.width * page.height,
+  );
+  if (!drawings.some(({ kind }) => kind !== 'rule')) return blocks;
+  const isNumeric = ({ lines }: Block): boolean => !lines.some(({ text }) => LETTER.test(text));
+  const isLabelLine = (line: Line): boolean =>
+    !proseLines.has(line) &&
+    (!LETTER.test(line.text) ||
+      (line.text.split(' ').length <= MAX_FIGURE_LABEL_WORD_COUNT &&
+        !LIST_ITEM_START.test(line.text) &&
+        !endsSentence(line.text)));
+  const labels = blocks.filter(
+    (block) =>
+      block.kind === 'paragraph' &&
+      (isSmallPrint(block, bodySize) || isNumeric(block)) &&
+      block.lines.every(isLabelLine) &&
+      drawings.some((drawing) => containsCentre(drawing, block, MAX_FIGURE_LABEL_DISTANCE_EMS * block.fontSize)),
+  );
+
+  const figures: Block[][] = [];
+  let bottom = -Infinity;
+  for (const label of labels.sort((first, second) => first.top - second.top)) {
+    if (label.top - bottom > MAX_FIGURE_GAP_EMS * bodySize) figures.push([]);
+    figures.at(-1)!.push(label);
+    bottom = Math.max(bottom, label.bottom);
+  }
+  // Short text on shapes is also how slides and covers are made, so a figure needs numbers or a caption.
+  const hasCaption = blocks.some(({ kind }) => kind === 'caption');
+  const confirmed = figures.filter(
+    (figure) => (hasCaption ? figure : figure.filter(isNumeric)).length >= MIN_FIGURE_LABEL_COUNT,
+  );
+  const grouped = new Set(confirmed.flat());
+  return [
+    ...blocks.filter((block) => !grouped.has(block)),
+    ...confirmed.map((figure) =>
+      createBlock(
+        'caption',
+        figure.flatMap(({ lines }) => lines),
+      ),
+    ),
+  ];
+}
