@@ -5,11 +5,12 @@ const APPLICATION_ID = 'app.pagelark';
 const BRAND_COLOR = '#4F46E5';
 const ASYNC_STORAGE_SIZE_MB = 200;
 
-// Expo's CLI sets NODE_ENV to production when it bundles for a release.
-if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^/]+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
-  throw new Error(
-    `a release needs EXPO_PUBLIC_API_URL to be an https origin such as https://api.example.org, not "${process.env.EXPO_PUBLIC_API_URL ?? ''}"`,
-  );
+/** Expo's CLI sets NODE_ENV to production when it bundles for a release. */
+function checkReleaseApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^/]+$/.test(apiUrl)) {
+    throw new Error(`EXPO_PUBLIC_API_URL "${apiUrl}" is not an https origin such as https://api.example.org`);
+  }
 }
 
 /** Android's default of 6 MB holds only a few thousand records. */
@@ -51,6 +52,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.RECORD_AUDIO',
     ],
@@ -64,4 +66,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAsyncStorageSize(config);
+// A function, because the CLI loads this module once, before it sets NODE_ENV.
+export default function createConfig(): ExpoConfig {
+  checkReleaseApiUrl();
+  return withAsyncStorageSize(structuredClone(config));
+}

@@ -22,7 +22,11 @@ console.log(`
 const env = { EXPO_PUBLIC_API_PORT: apiPort, BROWSER: 'none' };
 const { commands, result } = concurrently(
   [
-    { name: 'server', command: 'npm run -s dev:server', env: { PORT: apiPort } },
+    {
+      name: 'server',
+      command: 'npm run -s dev:server',
+      env: { PORT: apiPort, VOICE_DIRECTORY: process.env.VOICE_DIRECTORY ?? 'data/voices' },
+    },
     {
       name: 'phone',
       command: `expo start --dev-client --port ${phonePort}`,

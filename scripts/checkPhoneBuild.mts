@@ -80,6 +80,7 @@ describe('prebuilt manifests', () => {
 
   it('asks Android only for the permissions in use', () => {
     assert.deepEqual(listPermissions(false), [
+      'ACCESS_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',

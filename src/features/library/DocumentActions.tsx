@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormField } from '../../components/FormField';
-import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { describeError } from '../../domain/errors';
 import { MAX_TITLE_LENGTH, type DocumentRecord } from '../../domain/records';
 import { normalizeTitle } from '../../domain/titles';
 import { deleteDocument } from '../../stores/deleteDocument';
 import { documents, renameDocument } from '../../stores/documents';
-import { navigation } from '../../stores/navigation';
 import { reportError } from '../../stores/toasts';
+import { DocumentMenu } from './DocumentMenu';
 
 const renameSchema = z.object({ title: z.string().refine(normalizeTitle, 'Enter a title.') });
 
@@ -55,24 +53,17 @@ export function DocumentActions({ documentId, onClose }: DocumentActionsProps): 
   const [renamed, setRenamed] = useState<DocumentRecord>();
   const [deleted, setDeleted] = useState<DocumentRecord>();
 
-  const closeThen = (action: (chosen: DocumentRecord) => void) => (): void => {
-    onClose();
-    if (document) action(document);
-  };
-
   return (
     <>
       <Sheet isOpen={!!document} title={document?.title ?? ''} onClose={onClose}>
-        <View>
-          <Row
-            hasTile
-            icon="flash-outline"
-            title={document?.speedEnabled ? 'Speed read' : 'Enable speed reading'}
-            onPress={closeThen(({ id }) => navigation.navigate('SpeedReader', { documentId: id }))}
+        {document && (
+          <DocumentMenu
+            document={document}
+            onRename={() => setRenamed(document)}
+            onDelete={() => setDeleted(document)}
+            onClose={onClose}
           />
-          <Row hasTile icon="pencil-outline" title="Rename" onPress={closeThen(setRenamed)} />
-          <Row hasTile isDestructive icon="trash-outline" title="Delete" onPress={closeThen(setDeleted)} />
-        </View>
+        )}
       </Sheet>
       <Sheet isOpen={!!renamed} title="Rename" onClose={() => setRenamed(undefined)}>
         {renamed && <RenameForm document={renamed} onDone={() => setRenamed(undefined)} />}

@@ -8,6 +8,7 @@ import { formatReadingTime } from '../../domain/formatting';
 import type { DocumentRecord } from '../../domain/records';
 import { navigation } from '../../stores/navigation';
 import { progressRecords } from '../../stores/progress';
+import { enableSpeedReading } from '../../stores/speedBooks';
 import { SPACING } from '../../theme/tokens';
 import { Cover } from './Cover';
 
@@ -39,7 +40,7 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
           icon="flash-outline"
           accessibilityLabel="Continue speed reading"
           style={styles.action}
-          onPress={() => navigation.navigate('SpeedReader', { documentId })}
+          onPress={() => enableSpeedReading(documentId, () => navigation.navigate('SpeedReader', { documentId }))}
         />
       )}
     </View>
