@@ -34,6 +34,9 @@ func parseCompletion(content string, isTruncated bool, passage string) Answer {
 	checker := quotationChecker{locator: retrieval.NewLocator(passage)}
 	text := markdownEmphasis.ReplaceAllString(reasoningPattern.ReplaceAllString(content, ""), "")
 	text = quotationLine.ReplaceAllStringFunc(text, checker.checkLine)
+	if isTruncated {
+		text = removeUnclosedQuotation(text)
+	}
 	text = inlineQuotation.ReplaceAllStringFunc(quotationLabel.ReplaceAllString(text, ""), checker.checkInline)
 	spans := checker.spans[:min(len(checker.spans), maxQuotationCount)]
 	text = removeUnusableSentences(text, isTruncated)
@@ -87,6 +90,18 @@ func (checker *quotationChecker) collect(quotation string) bool {
 		checker.spans = appendSpan(checker.spans, span)
 	}
 	return len(spans) > 0
+}
+
+// removeUnclosedQuotation cuts text at a quotation that truncation left open, which would escape the check.
+func removeUnclosedQuotation(text string) string {
+	tailStart := 0
+	for _, match := range inlineQuotation.FindAllStringIndex(text, -1) {
+		tailStart = match[1]
+	}
+	if offset := strings.IndexAny(text[tailStart:], `"“„«「`); offset >= 0 {
+		return text[:tailStart+offset]
+	}
+	return text
 }
 
 // removeUnusableSentences removes each sentence that held an invented quotation, and one that truncation cut short.

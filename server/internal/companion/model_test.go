@@ -119,10 +119,12 @@ func TestModelEngineReadsCompletions(t *testing.T) {
 }
 
 func TestModelEngineEndsATruncatedAnswerAtItsLastSentence(t *testing.T) {
-	actual, _, err := askMock(t, questionPrompt, newCompletion("It lands herring. It also la", "length"))
-	require.NoError(t, err)
-	require.Equal(t, "It lands herring.", actual.Text)
-	require.True(t, actual.IsTruncated)
+	for _, content := range []string{"It lands herring. It also la", `It lands herring. It says "we fish for cod. We al`} {
+		actual, _, err := askMock(t, questionPrompt, newCompletion(content, "length"))
+		require.NoError(t, err)
+		require.Equal(t, "It lands herring.", actual.Text)
+		require.True(t, actual.IsTruncated)
+	}
 }
 
 func TestModelEngineFailsWithoutRepeatingTheResponse(t *testing.T) {
