@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { PortalHost } from '../components/Portal';
+import { CompanionSheet } from '../features/companion/CompanionSheet';
 import { AddSheet } from '../features/library/AddSheet';
 import { LimitSheet } from '../features/rewards/LimitSheet';
 import { RewardedAd } from '../features/rewards/RewardedAd';
@@ -22,6 +23,7 @@ export function AppShell(): ReactElement {
       <PortalHost>
         <RootStack />
         <AddSheet />
+        <CompanionSheet />
         <LimitSheet />
         <RewardedAd />
       </PortalHost>

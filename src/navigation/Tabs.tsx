@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { DockSpaceContext } from '../components/bottomInset';
+import { CompanionSection } from '../features/companion/CompanionSection';
 import { openAddSheet } from '../features/library/AddSheet';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { AllowancesCard } from '../features/rewards/AllowancesCard';
@@ -24,6 +25,7 @@ function StatsTab(): ReactElement {
 function SettingsTab(): ReactElement {
   return (
     <SettingsScreen>
+      <CompanionSection />
       <AllowancesCard />
     </SettingsScreen>
   );
