@@ -7,7 +7,7 @@ import (
 // maxPreambleLength is the most prose that can stand between the title and the body, as a standfirst does.
 const maxPreambleLength = 400
 
-// removeBoilerplate removes from the document the parts that could be mistaken for the article's body.
+// removeBoilerplate removes from the page and its document the parts that could be mistaken for the article's body.
 // A name alone is weak evidence ("content-sidebar-wrap" holds a whole article), so a region stays when it holds a
 // landmark, or when its text and position are those of a body.
 func removeBoilerplate(page *layout, titleIndex int) {
@@ -16,6 +16,7 @@ func removeBoilerplate(page *layout, titleIndex int) {
 	proseByClass, flowByClass := sumByClass(page.regions, prose), sumByClass(page.regions, flow)
 	root := page.regions[0]
 
+	var removedRegions []*region
 	preambleLength, nextSegmentIndex := 0, titleIndex+1
 	for index := 0; index < len(page.regions); index++ {
 		r := page.regions[index]
@@ -29,11 +30,12 @@ func removeBoilerplate(page *layout, titleIndex int) {
 		holdsMainFlow := (followsTitle && flow.getTotal(r) > 0) || (prose.getTotal(r) > 0 && 2*flowByClass(r) > flow.getTotal(root))
 		holdsMainProse := prose.getTotal(r) > 0 && followsTitle && 2*proseByClass(r) >= prose.getTotal(root)
 		if !holdsMainFlow && !holdsMainProse {
-			r.element.Parent.RemoveChild(r.element)
+			removedRegions = append(removedRegions, r)
 			index += r.descendantCount
 			nextSegmentIndex = max(nextSegmentIndex, r.end)
 		}
 	}
+	page.removeRegions(removedRegions)
 }
 
 // sumByClass returns a function that totals sums over the regions that share a region's tag and class,

@@ -3,8 +3,8 @@ package extract
 import (
 	"slices"
 	"strings"
-
-	"golang.org/x/net/html/atom"
+	"unicode"
+	"unicode/utf8"
 )
 
 const (
@@ -18,13 +18,15 @@ const (
 	maxPromptOffset = 120
 	// minLinkDensity is the share of link text that makes a segment a link rather than a sentence with links.
 	minLinkDensity = 0.85
+	// minPromptLinkDensity is the least link text of a plain prompt amid the body: about one word in twenty.
+	minPromptLinkDensity = 0.05
 	// minHintedShare is the share of a segment that inline hints must cover for it to be a caption or byline.
 	minHintedShare = 0.7
 )
 
 // cleanBody returns the segments of body that belong to the article.
 func cleanBody(page *layout, body span, title titleMatcher) []*segment {
-	segments := dropAccessoryRegions(page, body)
+	segments := joinDropCapitals(dropAccessoryRegions(page, body))
 	if index := slices.IndexFunc(segments, title.matches); index >= 0 {
 		// What precedes the title is a kicker or navigation, unless the title is repeated further down.
 		if sumSegments(segments[:index], measureFlow) == 0 && 5*sumSegments(segments[:index], measureProse) <= sumSegments(segments, measureProse) {
@@ -39,48 +41,20 @@ func cleanBody(page *layout, body span, title titleMatcher) []*segment {
 	return trimEdges(dropTrailingBoxes(segments, page.accumulate(measureLength)))
 }
 
-// cutAtEndMarker drops everything from a heading such as "Related articles" that follows the body's last paragraph.
-func cutAtEndMarker(segments []*segment) []*segment {
-	lastIndex := findLastMainIndex(segments)
-	for index := lastIndex + 1; lastIndex >= 0 && index < len(segments); index++ {
-		if s := segments[index]; s.length <= maxLabelLength && !s.isStructured() && endMarkerPattern.MatchString(strings.ToLower(s.Text)) {
-			return segments[:index]
+// joinDropCapitals returns a capital letter that is a block of its own to the paragraph that it starts.
+func joinDropCapitals(segments []*segment) []*segment {
+	var joined []*segment
+	for index, s := range segments {
+		if isCapitalLetter(s.Text) && s.Kind == Paragraph && index+1 < len(segments) {
+			next := segments[index+1]
+			if first, _ := utf8.DecodeRuneInString(next.Text); next.isProse && unicode.IsLower(first) {
+				next.Text = s.Text + next.Text
+				continue
+			}
 		}
+		joined = append(joined, s)
 	}
-	return segments
-}
-
-// findLastMainIndex returns the index of the last prose segment with the body's main markup, or -1.
-func findLastMainIndex(segments []*segment) int {
-	mainText := findMainSegment(segments)
-	for index, s := range slices.Backward(segments) {
-		if s.isProse && getSignature(s) == getSignature(mainText) {
-			return index
-		}
-	}
-	return -1
-}
-
-// dropTrailingBoxes drops the template's boxes, such as a biography or an appeal, after the body's last paragraph.
-func dropTrailingBoxes(segments []*segment, lengths sumsByIndex) []*segment {
-	lastIndex := findLastMainIndex(segments)
-	last, tail := segments[lastIndex], segments[lastIndex+1:]
-	if !last.isFlow() || 4*sumSegments(tail, measureLength) > sumSegments(segments, measureProse) {
-		return segments
-	}
-	flowParent := last.getFlowParent()
-	tail = slices.DeleteFunc(tail, func(s *segment) bool { return !s.isStructured() && isInBox(s, flowParent, lengths) })
-	return segments[:lastIndex+1+len(tail)]
-}
-
-// isInBox reports whether s is in a small wrapper, with a class of its own, beside the paragraphs of flowParent.
-func isInBox(s *segment, flowParent *region, lengths sumsByIndex) bool {
-	box := s.region
-	for box.parent != nil && !box.parent.contains(flowParent.span) {
-		box = box.parent
-	}
-	isWrapper := (box.tag == atom.Div || box.tag == atom.Section) && !box.contains(flowParent.span)
-	return isWrapper && box.class != "" && box.class != flowParent.class && lengths.getTotal(box) <= maxBoxLength
+	return joined
 }
 
 func isBoilerplateSegment(s *segment) bool {
@@ -102,36 +76,20 @@ func isBoilerplateSegment(s *segment) bool {
 		s.length <= maxCaptionLength && s.followsImage && s.Kind == Paragraph && (s.emphasisLength == s.length || strings.Contains(text, "©")):
 		return true
 	}
-	return (s.linkLength > 0 || s.isStyled()) && isPrompt(text)
+	return (s.getLinkDensity() >= minPromptLinkDensity || s.isStyled()) && isPrompt(text)
 }
 
+// isPrompt reports whether one of the opening sentences of lowerText is a prompt.
 func isPrompt(lowerText string) bool {
-	match := promptPattern.FindStringIndex(lowerText)
-	return match != nil && match[0] <= maxPromptOffset
-}
-
-// trimEdges drops the labels before the article's first sentence, and the prompts and notices after its last.
-func trimEdges(segments []*segment) []*segment {
-	for len(segments) > 1 && isLeadingClutter(segments[0]) {
-		segments = segments[1:]
+	for offset := 0; offset <= maxPromptOffset; {
+		if promptPattern.MatchString(lowerText[offset:]) {
+			return true
+		}
+		sentenceLength := strings.IndexAny(lowerText[offset:], ".!?")
+		if sentenceLength < 0 {
+			break
+		}
+		offset += sentenceLength + 1
 	}
-	for len(segments) > 1 && isTrailingClutter(segments[len(segments)-1]) {
-		segments = segments[:len(segments)-1]
-	}
-	return segments
-}
-
-func isLeadingClutter(s *segment) bool {
-	return !s.isProse && !s.isStructured() && s.length <= maxLabelLength && (!s.isReadable || s.getLinkDensity() > 0.5)
-}
-
-func isTrailingClutter(s *segment) bool {
-	if s.isStructured() {
-		return false
-	}
-	if s.Kind == Heading || foldText(s.Text) == "" || (!s.isProse && (!s.isReadable || strings.HasSuffix(s.Text, ":"))) {
-		return true
-	}
-	text := strings.ToLower(s.Text)
-	return s.length <= maxPromptLength && (isPrompt(text) || noticePattern.MatchString(text))
+	return false
 }

@@ -74,7 +74,6 @@ func (p *Page) ExtractArticle() (Article, error) {
 	matcher := newTitleMatcher(title)
 
 	removeBoilerplate(page, matcher.findIndex(page))
-	page = segmentDocument(p.document, metadata.siteDomain)
 	if page.estimateNestingCost() > maxNestingCost {
 		return Article{}, ErrTooComplex
 	}

@@ -37,7 +37,7 @@ type region struct {
 	class   string
 	hint    hint
 	depth   int
-	// descendantCount is the number of regions that follow this one in layout.regions and lie within it.
+	// descendantCount is the number of regions within this one, before any is removed.
 	descendantCount int
 	// proseCount is the number of prose segments whose flowParent is this region.
 	proseCount     int
@@ -94,6 +94,36 @@ func (l *layout) markProse() {
 			s.getFlowParent().proseCount++
 		}
 	}
+}
+
+// removeRegions detaches regions, which are disjoint and in document order, and renumbers what remains.
+func (l *layout) removeRegions(removed []*region) {
+	isRemoved := make([]bool, len(l.segments))
+	for _, r := range removed {
+		r.element.Parent.RemoveChild(r.element)
+		for index := r.start; index < r.end; index++ {
+			isRemoved[index] = true
+		}
+	}
+	var segments []*segment
+	newIndexes := make([]int, len(l.segments)+1)
+	for index, s := range l.segments {
+		if !isRemoved[index] {
+			segments = append(segments, s)
+		}
+		newIndexes[index+1] = len(segments)
+	}
+	var regions []*region
+	for index := 0; index < len(l.regions); index++ {
+		if r := l.regions[index]; len(removed) > 0 && r == removed[0] {
+			index, removed = index+r.descendantCount, removed[1:]
+		} else {
+			r.span, r.proseCount = span{newIndexes[r.start], newIndexes[r.end]}, 0
+			regions = append(regions, r)
+		}
+	}
+	l.segments, l.regions = segments, regions
+	l.markProse()
 }
 
 // estimateNestingCost estimates Readability's work, which reads each text once for every ancestor.

@@ -29,7 +29,7 @@ func locateBody(document *html.Node, page *layout, titleIndex int) (span, error)
 		return span{}, err
 	}
 	body := findDeepestHolder(page, page.accumulate(func(s *segment) int { return measureIf(s, s.isReadable) }))
-	body = includeOpening(page, body, titleIndex)
+	body = limitToTitledArticle(page, includeOpening(page, body, titleIndex), titleIndex)
 	return includeOtherParts(page, body, titleIndex), nil
 }
 
@@ -72,23 +72,17 @@ func findDeepestHolder(page *layout, lengths sumsByIndex) span {
 // includeOpening corrects a body that starts well after the running text under the title. Readability prefers the
 // longest text, which may be a later section, a list of references or the next article.
 func includeOpening(page *layout, body span, titleIndex int) span {
-	if titleIndex < 0 || titleIndex >= body.start {
-		return body
+	searchEnd := body.start
+	if body.end <= titleIndex+1 {
+		searchEnd = len(page.segments)
 	}
-	var opening *region
-	for _, s := range page.segments[titleIndex+1 : body.start] {
-		if parent := s.getFlowParent(); s.isFlow() && sumSegments(page.segments[max(titleIndex, parent.start):min(body.start, parent.end)], measureFlow) >= minOpeningLength {
-			opening = parent
-			break
-		}
-	}
+	opening := findOpening(page, span{titleIndex + 1, max(titleIndex+1, searchEnd)})
 	if opening == nil {
 		return body
 	}
 	start := max(titleIndex+1, opening.start)
 	mainText := findMainSegment(page.segments[body.start:body.end])
-	isOtherArticle := mainText == nil || !mainText.isFlow() || !isSameArticle(opening, mainText.region) || hasMainHeading(page.segments[start:body.start])
-	if !isOtherArticle {
+	if start < body.start && mainText != nil && continuesOpening(opening, mainText) && !hasMainHeading(page.segments[start:body.start]) {
 		return span{start, body.end}
 	}
 	for _, s := range page.segments[start:opening.end] {
@@ -128,8 +122,38 @@ func includeOtherParts(page *layout, body span, titleIndex int) span {
 	return body
 }
 
-func isSameArticle(a, b *region) bool {
-	return a.article == nil || b.article == nil || a.article.contains(b.span) || b.article.contains(a.span)
+// findOpening returns the first region that has minOpeningLength of running text within scope, or nil.
+func findOpening(page *layout, scope span) *region {
+	lengths := map[*region]int{}
+	for _, s := range page.segments[scope.start:scope.end] {
+		parent := s.getFlowParent()
+		if lengths[parent] += measureFlow(s); lengths[parent] >= minOpeningLength {
+			return parent
+		}
+	}
+	return nil
+}
+
+// limitToTitledArticle trusts an <article> element that holds both the title and running text.
+func limitToTitledArticle(page *layout, body span, titleIndex int) span {
+	if titleIndex < 0 || page.segments[titleIndex].region.article == nil {
+		return body
+	}
+	article := page.segments[titleIndex].region.article
+	overlap := span{max(body.start, article.start), min(body.end, article.end)}
+	if overlap.start >= overlap.end || sumSegments(page.segments[overlap.start:overlap.end], measureFlow) < minOpeningLength {
+		return body
+	}
+	return overlap
+}
+
+// continuesOpening follows the <article> elements where the page has them. Elsewhere only running text continues
+// an opening, since a list is as likely to hold comments or teasers.
+func continuesOpening(opening *region, mainText *segment) bool {
+	if opening.article != nil {
+		return opening.article.contains(mainText.region.span)
+	}
+	return mainText.isFlow()
 }
 
 func hasMainHeading(segments []*segment) bool {

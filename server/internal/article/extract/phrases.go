@@ -37,12 +37,12 @@ var metadataLinePattern = compilePhrases(`^[^\pL\pN©]*…`,
 	`©|copyright ?(©|\(c\)|\d{4})|\(c\) ?\d{4}`,
 )
 
-// promptPattern matches a request to subscribe, follow, share, comment or donate. It is anchored to the start of a
+// promptPattern matches a request to subscribe, follow, share, comment or donate. It is applied to the start of a
 // sentence, so that reporting about those acts does not match.
-var promptPattern = compilePhrases(`(^[^\pL\pN"“‘'«„]*|[.!?] +)(please |be sure to |make sure to |don.t forget to |you can (also )?)?…`,
+var promptPattern = compilePhrases(`^[^\pL\pN"“‘'«„]*(please |be sure to |make sure to |don.t forget to |you can (also )?)?…`,
 	`(sign[ -]up|subscribe|register)\b.{0,80}(newsletter|inbox|e-?mail|updates|channel|podcast|alerts|today|now|here|free)`,
 	`(get|receive|want) .{0,90}(your inbox|newsletter|delivered)|(join|follow|like|find|connect with) (us|me|our) .{0,40}(facebook|twitter|instagram|linkedin|youtube|telegram|newsletter|mailing list)`,
-	`follow .{0,60}(on (facebook|twitter|instagram|x\b)|@\w)|follow (him|her|them|us) (on|at) |(click|tap) here (to|for) |download (the|our) .{0,30}app\b`,
+	`follow .{0,60}(on (facebook|twitter|instagram|x\b)|@\w)|follow (him|her|them|us)( on | at |:)|(click|tap) here (to|for) |download (the|our) .{0,30}app\b`,
 	`(like|love|enjoy|enjoyed|liked) (this|what you) ?(story|article|post|read)|share (this|it with|your thoughts|on (facebook|twitter))|(tell|let) us (know )?what you think|let us know in the comments|leave a (comment|reply)`,
 	`(have|got) a (news |story )?(tip|story)|support (our|independent|local) (journalism|work|news)|become a (member|subscriber|patron|supporter)`,
 	`folgen sie uns|folge uns|abonnieren sie|(jetzt )?newsletter abonnieren|suivez-nous|abonnez-vous|inscrivez-vous|síguenos|suscríbete|siga-nos|inscreva-se|seguici su|iscriviti all|подписывайтесь|подпишитесь`,
@@ -62,4 +62,10 @@ var endMarkerPattern = compilePhrases(`^[^\pL\pN]*…[^\pL\pN]*$`,
 	`(\d+ |no |reader )?(comments?|responses?|replies)|(leave|post|add) a (comment|reply)|join the (conversation|discussion)|about the authors?|share this.{0,10}|like this`,
 	`(\d+ )?kommentare?|schreibe einen kommentar|ähnliche (artikel|beiträge)|mehr zum thema|weitere artikel|das könnte (sie|dich|ihnen|dir) auch (interessieren|gefallen)`,
 	`commentaires|sur le même (sujet|thème)|articles (similaires|liés)|coment[aá]rios|(artículos|noticias|notícias|posts) relacionad[oa]s|commenti|articoli correlati|комментарии|похожие (статьи|записи)|関連記事|相关文章`,
+)
+
+// bylinePattern matches a whole segment that gives only an author or a date. Unlike the rest, it is case-sensitive.
+var bylinePattern = compilePhrases(`^…$`,
+	`((Written|Posted|Words|Story|Text) )?([Bb]y|BY|[Vv]on|Par|Por):? \p{Lu}\S* \p{Lu}.{0,60}[^.!?]`,
+	`(\pL+[.,:]* ){0,3}(\d{1,2}[./-]\d{1,2}[./-]\d{2,4}|\d{4}-\d\d-\d\d|\d{1,2}\.? (de )?\pL+\.?,? (de )?\d{4}|\d{1,2}(st|nd|rd|th)?,? \d{4})([.,]? .{0,4}\d{1,2}:\d\d.{0,12})?`,
 )

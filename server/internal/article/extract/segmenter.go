@@ -11,29 +11,6 @@ import (
 // cellSeparator stands between the cells of a table row.
 const cellSeparator = " | "
 
-var headingLevels = map[atom.Atom]int{atom.H1: 1, atom.H2: 2, atom.H3: 3, atom.H4: 4, atom.H5: 5, atom.H6: 6}
-
-var controlElements = newSet(atom.Button, atom.Select, atom.Textarea)
-
-var blockElements = newSet(atom.Address, atom.Article, atom.Aside, atom.Blockquote, atom.Body, atom.Caption, atom.Center,
-	atom.Dd, atom.Details, atom.Dialog, atom.Div, atom.Dl, atom.Dt, atom.Fieldset, atom.Figcaption, atom.Figure,
-	atom.Footer, atom.Form, atom.H1, atom.H2, atom.H3, atom.H4, atom.H5, atom.H6, atom.Header, atom.Hgroup, atom.Hr,
-	atom.Html, atom.Legend, atom.Li, atom.Main, atom.Menu, atom.Nav, atom.Ol, atom.P, atom.Pre, atom.Section,
-	atom.Summary, atom.Table, atom.Tbody, atom.Td, atom.Tfoot, atom.Th, atom.Thead, atom.Tr, atom.Ul)
-
-// isBlockElement also accepts an inline or custom element that directly wraps a block.
-func isBlockElement(node *html.Node) bool {
-	if blockElements[node.DataAtom] {
-		return true
-	}
-	for child := range node.ChildNodes() {
-		if blockElements[child.DataAtom] {
-			return node.Type == html.ElementNode
-		}
-	}
-	return false
-}
-
 // textContext is what the ancestors of a text node say about it.
 type textContext struct {
 	region                       *region
@@ -146,24 +123,6 @@ func (s *segmenter) visitBlock(element *html.Node, context textContext) {
 	r.parent.hasLandmark = r.parent.hasLandmark || r.hasLandmark
 }
 
-// isDataRow distinguishes a row of short cells from a row that lays out the page.
-func isDataRow(row *html.Node) bool {
-	const maxRowLength = 600
-	cellCount, length := 0, 0
-	for node := range row.Descendants() {
-		switch {
-		case node.Type == html.TextNode:
-			length += measureText(node.Data)
-		case node.DataAtom == atom.Td, node.DataAtom == atom.Th:
-			cellCount++
-		}
-		if length > maxRowLength || node.DataAtom == atom.Table || node.DataAtom == atom.Pre || headingLevels[node.DataAtom] > 0 {
-			return false
-		}
-	}
-	return cellCount > 1
-}
-
 func (s *segmenter) visitRowContent(element *html.Node, context textContext) {
 	isCell := element.DataAtom == atom.Td || element.DataAtom == atom.Th
 	if isCell && s.current != nil && measureText(getTextContent(element)) > 0 {
@@ -233,17 +192,4 @@ func (s *segmenter) endSegment() {
 	}
 	s.current, s.breakCount = nil, 0
 	s.text.Reset()
-}
-
-func normalizeBlockText(text string, kind BlockKind) string {
-	if kind == Code {
-		return strings.TrimRight(strings.TrimLeft(strings.Map(dropInvisibleRune, text), "\n"), " \t\n")
-	}
-	var lines []string
-	for line := range strings.SplitSeq(text, "\n") {
-		if line = normalizeText(line); line != "" {
-			lines = append(lines, line)
-		}
-	}
-	return strings.Join(lines, "\n")
 }

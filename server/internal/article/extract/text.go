@@ -1,6 +1,7 @@
 package extract
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -12,6 +13,7 @@ const ideographWeight = 3
 // dropInvisibleRune is a strings.Map function. It keeps the joiners, which shape Indic and Arabic text and emoji.
 func dropInvisibleRune(r rune) rune {
 	switch {
+	case r >= ' ' && r <= '~':
 	case r == '\u00ad', r == '\u200b', r == '\u2060', r == '\ufeff', r == utf8.RuneError:
 		return -1
 	case unicode.IsControl(r) && !unicode.IsSpace(r):
@@ -22,7 +24,15 @@ func dropInvisibleRune(r rune) rune {
 
 // normalizeText collapses white space and drops invisible characters.
 func normalizeText(text string) string {
-	return strings.Join(strings.Fields(strings.Map(dropInvisibleRune, text)), " ")
+	var normalized strings.Builder
+	normalized.Grow(len(text))
+	for word := range strings.FieldsSeq(strings.Map(dropInvisibleRune, text)) {
+		if normalized.Len() > 0 {
+			normalized.WriteByte(' ')
+		}
+		normalized.WriteString(word)
+	}
+	return normalized.String()
 }
 
 // measureText returns the weighted count of the characters that are not white space.
@@ -54,4 +64,26 @@ func foldText(text string) string {
 func endsSentence(text string) bool {
 	last, _ := utf8.DecodeLastRuneInString(strings.TrimRight(text, `"'”’»«“)]」』） *`))
 	return unicode.Is(unicode.Sentence_Terminal, last) || last == '…'
+}
+
+func containsAny(text string, fragments []string) bool {
+	return slices.ContainsFunc(fragments, func(fragment string) bool { return strings.Contains(text, fragment) })
+}
+
+func isCapitalLetter(text string) bool {
+	letter, size := utf8.DecodeRuneInString(text)
+	return size == len(text) && unicode.IsUpper(letter)
+}
+
+func normalizeBlockText(text string, kind BlockKind) string {
+	if kind == Code {
+		return strings.TrimRight(strings.TrimLeft(strings.Map(dropInvisibleRune, text), "\n"), " \t\n")
+	}
+	var lines []string
+	for line := range strings.SplitSeq(text, "\n") {
+		if line = normalizeText(line); line != "" {
+			lines = append(lines, line)
+		}
+	}
+	return strings.Join(lines, "\n")
 }

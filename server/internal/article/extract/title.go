@@ -2,6 +2,7 @@ package extract
 
 import (
 	"cmp"
+	"math"
 	"regexp"
 	"strings"
 )
@@ -13,9 +14,9 @@ func chooseTitle(metadata metadata, page *layout) string {
 	title := removeSiteName(cmp.Or(metadata.sharedTitle, metadata.documentTitle), metadata.siteName)
 	foldedTitle, foldedSiteName := foldText(title), foldText(metadata.siteName)
 	foldedTitles := foldText(metadata.sharedTitle) + " " + foldText(metadata.documentTitle)
-	confirmedHeading := ""
+	confirmedHeading, confirmedLevel := "", math.MaxInt
 	for _, s := range page.segments {
-		if s.Kind != Heading || len(s.Text) <= len(confirmedHeading) {
+		if s.Kind != Heading || s.Level > confirmedLevel || (s.Level == confirmedLevel && len(s.Text) <= len(confirmedHeading)) {
 			continue
 		}
 		if title == "" {
@@ -27,7 +28,7 @@ func chooseTitle(metadata metadata, page *layout) string {
 		}
 		// A linked <h1> is often the site's logo.
 		if 2*len(folded) > len(foldedTitle) || (s.Level == 1 && s.linkLength == 0 && strings.HasPrefix(foldedTitle, folded)) {
-			confirmedHeading = s.Text
+			confirmedHeading, confirmedLevel = s.Text, s.Level
 		}
 	}
 	return cmp.Or(normalizeTitle(confirmedHeading), title)
@@ -66,12 +67,14 @@ func (m titleMatcher) matches(s *segment) bool {
 
 // findIndex returns the index of the highest-ranking heading with the title, else of the only <h1>, else -1.
 func (m titleMatcher) findIndex(page *layout) int {
-	titleIndex, mainHeadingIndex, mainHeadingCount := -1, -1, 0
+	titleIndex, mainHeadingIndex, mainHeadingCount, flowLength := -1, -1, 0, 0
 	for index, s := range page.segments {
 		if s.Kind != Heading {
+			flowLength += measureFlow(s)
 			continue
 		}
-		if m.matches(s) && (titleIndex < 0 || s.Level < page.segments[titleIndex].Level) {
+		// After running text, a lesser heading with the title is a section or a teaser.
+		if (s.Level == 1 || flowLength < minOpeningLength) && m.matches(s) && (titleIndex < 0 || s.Level < page.segments[titleIndex].Level) {
 			titleIndex = index
 		}
 		if s.Level == 1 && s.linkLength == 0 {

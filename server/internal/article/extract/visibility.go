@@ -2,7 +2,6 @@ package extract
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 
 	"golang.org/x/net/html"
@@ -28,12 +27,13 @@ var (
 
 // removeInvisibleNodes leaves only what a visitor can see, so that text hidden by an access control is never read.
 func removeInvisibleNodes(document *html.Node) {
+	hidingSelectors := findHidingSelectors(document)
 	removeNodes(document, func(node *html.Node) bool {
-		return node.Type == html.CommentNode || (node.Type == html.ElementNode && (isInvisible(node) || isHoverCard(node)))
+		return node.Type == html.CommentNode || (node.Type == html.ElementNode && (isInvisible(node, hidingSelectors) || isHoverCard(node)))
 	})
 }
 
-func isInvisible(element *html.Node) bool {
+func isInvisible(element *html.Node, hidingSelectors map[string]bool) bool {
 	if unrenderedElements[element.DataAtom] || (element.DataAtom == atom.Dialog && !hasAttribute(element, "open")) {
 		return true
 	}
@@ -50,7 +50,8 @@ func isInvisible(element *html.Node) bool {
 		case "hidden", "amp-access-hide":
 			return true
 		case "aria-hidden":
-			if attribute.Val == "true" {
+			// A drop capital is drawn, and hidden from screen readers only.
+			if attribute.Val == "true" && (element.FirstChild == nil || !isSingleLetter(element.FirstChild)) {
 				return true
 			}
 		case "style":
@@ -63,7 +64,7 @@ func isInvisible(element *html.Node) bool {
 			}
 		}
 	}
-	return false
+	return matchesAnySelector(element, hidingSelectors)
 }
 
 func hasHidingClass(classList string) bool {
@@ -90,6 +91,9 @@ func isHoverCard(element *html.Node) bool {
 }
 
 func hasHoverClass(element *html.Node) bool {
-	class := getAttribute(element, "class")
-	return slices.ContainsFunc(hoverWords, func(word string) bool { return strings.Contains(class, word) })
+	return containsAny(getAttribute(element, "class"), hoverWords)
+}
+
+func isSingleLetter(node *html.Node) bool {
+	return node.Type == html.TextNode && isCapitalLetter(node.Data) && node.Parent.NextSibling != nil
 }

@@ -1,0 +1,52 @@
+import { createPlainPdf } from '../../test/pdf';
+import { expectReader, getLinkField, getRightsBox, goBack } from '../article-import/support';
+import { expect, getButton, getDocumentItem, getSheet, openApp, restartApp, test } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+const LINK_SHARE = { kind: 'text', text: 'Lighthouse lenses https://example.org/lenses' };
+
+async function createPdfShare() {
+  const { bytes } = await createPlainPdf(['High water at noon.']);
+  const uri = `data:application/pdf;base64,${Buffer.from(bytes).toString('base64')}`;
+  return { kind: 'pdf', file: { uri, name: 'Tide tables.pdf' } };
+}
+
+const SHARE_METHODS = {
+  warm: (page, share) => page.evaluate((value) => pagelark.shares.sendShare(value), share),
+  cold: async (page, share) => {
+    await page.evaluate((value) => pagelark.shares.setLaunchShare(value), share);
+    await restartApp(page);
+  },
+};
+
+for (const [start, sendShare] of Object.entries(SHARE_METHODS)) {
+  test(`a link shared on a ${start} start fills the import form`, async ({ page }) => {
+    await openApp(page, { showOnboarding: start === 'cold' });
+    await sendShare(page, LINK_SHARE);
+    await expect(getLinkField(page)).toHaveValue('https://example.org/lenses');
+    await expect(getRightsBox(page)).not.toBeChecked();
+  });
+
+  test(`a PDF opens before onboarding on a ${start} start, and Back leads to onboarding`, async ({ page }) => {
+    await openApp(page, { showOnboarding: true });
+    await sendShare(page, await createPdfShare());
+    await expectReader(page);
+    await getButton(page, 'Add to library').click();
+    await goBack(page);
+    expect(await page.evaluate(() => pagelark.app.navigation.getCurrentRoute().name)).toBe('Onboarding');
+    expect(await page.evaluate(() => pagelark.app.documents.getAll()[0].isInLibrary)).toBe(true);
+  });
+}
+
+test('leaving a handed-over PDF offers to keep it', async ({ page }) => {
+  await openApp(page);
+  await SHARE_METHODS.cold(page, await createPdfShare());
+  await expectReader(page);
+  await goBack(page);
+  await getSheet(page, 'Keep this PDF?').waitFor();
+  await expect(page.getByText('No documents yet')).toBeAttached();
+  await captureScreen(page, 'share-keep-pdf');
+
+  await getButton(page, 'Add to library').click();
+  await expect(getDocumentItem(page, 'Tide tables')).toBeVisible();
+});
