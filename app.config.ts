@@ -39,6 +39,16 @@ const config: ExpoConfig = {
       // Otherwise a restored phone has the files and an empty library.
       RCTAsyncStorageExcludeFromBackup: false,
       ITSAppUsesNonExemptEncryption: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'PDF',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['com.adobe.pdf'],
+        },
+      ],
+      // "Open with" then delivers a copy, which needs no security-scoped URL.
+      LSSupportsOpeningDocumentsInPlace: false,
     },
   },
   android: {
@@ -48,6 +58,9 @@ const config: ExpoConfig = {
       foregroundImage: './assets/icon-foreground.png',
       monochromeImage: './assets/icon-foreground.png',
     },
+    intentFilters: [
+      { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: { scheme: 'content', mimeType: 'application/pdf' } },
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -62,6 +75,17 @@ const config: ExpoConfig = {
     '@config-plugins/react-native-pdf',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-sharing',
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${APPLICATION_ID}`,
+          activationRule: { supportsText: true, supportsWebUrlWithMaxCount: 1, supportsFileWithMaxCount: 1 },
+        },
+        android: { enabled: true, singleShareMimeTypes: ['text/plain', 'application/pdf'] },
+      },
+    ],
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
   ],
 };

@@ -106,6 +106,33 @@ describe('prebuilt manifests', () => {
     assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
   });
 
+  function readIntentFilter(action: string): string {
+    return readAndroidManifest()
+      .split('<intent-filter')
+      .filter((filter) => filter.includes(`intent.action.${action}"`))
+      .map((filter) => filter.split('</intent-filter>')[0])
+      .join();
+  }
+
+  it('receives shared links and PDFs on Android', () => {
+    assert.match(readIntentFilter('SEND'), /"text\/plain"[^]*"application\/pdf"/);
+  });
+
+  it('opens PDFs from other apps on Android', () => {
+    assert.match(readIntentFilter('VIEW'), /<data android:scheme="content" android:mimeType="application\/pdf"/);
+  });
+
+  it('receives shared links, text and files on iOS', () => {
+    const extensionPlist = readProjectFile('ios/expo-sharing-extension/Info.plist');
+    for (const rule of ['SupportsText', 'SupportsWebURLWithMaxCount', 'SupportsFileWithMaxCount']) {
+      assert.match(extensionPlist, new RegExp(`${rule}</key>\\s*<(true|integer>1)`));
+    }
+  });
+
+  it('opens PDFs from other apps on iOS', () => {
+    assert.match(readInfoPlist(), /<key>LSItemContentTypes<\/key>\s*<array>\s*<string>com\.adobe\.pdf</);
+  });
+
   it('allows background audio on iOS', () => {
     assert.match(readInfoPlist(), /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>/);
   });

@@ -6,6 +6,7 @@ import { createFakeServices } from '../createFakeServices';
 import { getDevApiUrl } from '../devApiUrl';
 import { EngineFrame } from './EngineFrame';
 import { previewFiles } from './files';
+import { previewIncomingShares } from './incomingShares';
 import { previewTokenStore } from './tokens';
 import { previewUploader } from './uploads';
 
@@ -18,6 +19,7 @@ export function createPreviewServices(): Services {
     clock: systemClock,
     EngineView: EngineFrame,
     files: previewFiles,
+    incomingShares: previewIncomingShares,
     picker: systemPicker,
     tokens: previewTokenStore,
     uploader: previewUploader,

@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { PortalHost } from '../components/Portal';
 import { CompanionSheet } from '../features/companion/CompanionSheet';
+import { IncomingShares } from '../features/incoming-share/IncomingShares';
 import { AddSheet } from '../features/library/AddSheet';
 import { LimitSheet } from '../features/rewards/LimitSheet';
 import { RewardedAd } from '../features/rewards/RewardedAd';
@@ -13,17 +14,19 @@ import { ToastHost } from './ToastHost';
 /** The screens, and what is mounted once above them all. */
 export function AppShell(): ReactElement {
   const { colors, isDark } = useTheme();
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer ref={navigation} theme={navigationTheme}>
+    <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsNavigationReady(true)}>
       <PortalHost>
         <RootStack />
         <AddSheet />
         <CompanionSheet />
+        {isNavigationReady && <IncomingShares />}
         <LimitSheet />
         <RewardedAd />
       </PortalHost>

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AboutScreen } from '../features/about/AboutScreen';
 import { LegalScreen } from '../features/about/LegalScreen';
 import { LicencesScreen } from '../features/about/LicencesScreen';
+import { ArticleImportScreen } from '../features/article-import/ArticleImportScreen';
+import { openAddSheet } from '../features/library/AddSheet';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
@@ -18,6 +20,9 @@ export function RootStack(): ReactElement {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
+      <Stack.Screen name="ArticleImport">
+        {(props) => <ArticleImportScreen {...props} onAddPdf={openAddSheet} />}
+      </Stack.Screen>
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -4,6 +4,7 @@ import type { ClipPlayer } from './clipPlayer';
 import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
 import type { FileService } from './files';
+import type { IncomingShareService } from './incomingShares';
 import type { PickerService } from './picker';
 import type { TokenStore } from './tokens';
 import type { FileUploader } from './uploads';
@@ -17,6 +18,7 @@ export interface Services {
   clock: Clock;
   EngineView: ComponentType<EngineViewProps>;
   files: FileService;
+  incomingShares: IncomingShareService;
   picker: PickerService;
   tokens: TokenStore;
   uploader: FileUploader;

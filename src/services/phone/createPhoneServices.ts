@@ -5,6 +5,7 @@ import { systemClipPlayer } from '../systemClipPlayer';
 import { systemPicker } from '../systemPicker';
 import { EngineWebView } from './EngineWebView';
 import { phoneFiles } from './files';
+import { createPhoneIncomingShares } from './incomingShares';
 import { secureTokenStore } from './tokens';
 import { phoneUploader } from './uploads';
 
@@ -16,6 +17,7 @@ export function createPhoneServices(apiUrl: string): Services {
     clock: systemClock,
     EngineView: EngineWebView,
     files: phoneFiles,
+    incomingShares: createPhoneIncomingShares(),
     picker: systemPicker,
     tokens: secureTokenStore,
     uploader: phoneUploader,
