@@ -1,12 +1,11 @@
-import { francAll } from 'franc-min';
 import { getFlowSentences, joinFlowWords } from '../readingText/flow';
 import type { ReadingText } from '../readingText/ReadingText';
 
 const SAMPLE_LENGTH = 2000;
-/** Trigram statistics confuse related languages in a sample shorter than this. */
-const RELIABLE_SAMPLE_LENGTH = 300;
+/** Trigrams say too little about a shorter sample to tell apart the languages of one script. */
+const MIN_SAMPLE_LENGTH = 60;
 /** The least score, relative to the best, at which the device's language wins. */
-const DEVICE_LANGUAGE_SCORES = { reliableSample: 0.97, shortSample: 0.7 };
+const CLOSE_SCORE = 0.97;
 
 /** Each entry is the ISO 639-1 code, franc's ISO 639-3 code and the English name. Hermes has no `Intl.DisplayNames`. */
 const LANGUAGES = (
@@ -28,12 +27,14 @@ export function getLanguageName(code: string): string {
 
 /** The ISO 639-1 code of the sample's language. A close call goes to `deviceLanguage`. */
 export function detectLanguage(sample: string, deviceLanguage: string): string {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- franc builds its tables when loaded, which would delay every start
+  const { francAll } = require('franc') as typeof import('franc');
   const codes = new Map(LANGUAGES.map(([code, francCode]) => [francCode, code]));
   const scores = francAll(sample, { only: [...codes.keys()], minLength: 1 });
-  const deviceScore = scores.find(([francCode]) => codes.get(francCode) === deviceLanguage)?.[1] ?? 0;
-  const minimumScore =
-    DEVICE_LANGUAGE_SCORES[sample.length < RELIABLE_SAMPLE_LENGTH ? 'shortSample' : 'reliableSample'];
-  return deviceScore >= minimumScore ? deviceLanguage : (codes.get(scores[0]![0]) ?? deviceLanguage);
+  const deviceScore = scores.find(([francCode]) => codes.get(francCode) === deviceLanguage)?.[1];
+  if (deviceScore !== undefined && (deviceScore >= CLOSE_SCORE || sample.length < MIN_SAMPLE_LENGTH))
+    return deviceLanguage;
+  return codes.get(scores[0]![0]) ?? deviceLanguage;
 }
 
 /** Samples the middle of the text, away from its front matter and references. */
