@@ -14,3 +14,8 @@ declare module '*/build/licences.json' {
   const licences: { packages: { name: string; licence: string; textIndex: number }[]; texts: string[] };
   export default licences;
 }
+
+declare module '*.wav' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -4,9 +4,11 @@ import { systemClipPlayer } from '../../src/services/systemClipPlayer';
 import { systemPicker } from '../../src/services/systemPicker';
 import { createFakeServices } from '../createFakeServices';
 import { getDevApiUrl } from '../devApiUrl';
+import { previewAudio } from './audio';
 import { EngineFrame } from './EngineFrame';
 import { previewFiles } from './files';
 import { previewIncomingShares } from './incomingShares';
+import { createPreviewSpeech } from './speech';
 import { previewTokenStore } from './tokens';
 import { previewUploader } from './uploads';
 
@@ -16,11 +18,13 @@ export function createPreviewServices(): Services {
     // Browser tests start their own server and pass its address in the query.
     apiUrl: new URLSearchParams(location.search).get('api') ?? getDevApiUrl(location.hostname),
     clipPlayer: systemClipPlayer,
+    audio: previewAudio,
     clock: systemClock,
     EngineView: EngineFrame,
     files: previewFiles,
     incomingShares: previewIncomingShares,
     picker: systemPicker,
+    speech: createPreviewSpeech(),
     tokens: previewTokenStore,
     uploader: previewUploader,
   };

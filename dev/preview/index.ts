@@ -2,5 +2,6 @@ import { registerApp } from '../../src/registerApp';
 import './allowanceControls';
 import './appControls';
 import { createPreviewServices } from './createPreviewServices';
+import './playbackControls';
 
 registerApp(createPreviewServices());

@@ -4,10 +4,12 @@ import { PortalHost } from '../components/Portal';
 import { CompanionSheet } from '../features/companion/CompanionSheet';
 import { IncomingShares } from '../features/incoming-share/IncomingShares';
 import { AddSheet } from '../features/library/AddSheet';
+import { ListenBar } from '../features/listen/ListenBar';
 import { LimitSheet } from '../features/rewards/LimitSheet';
 import { RewardedAd } from '../features/rewards/RewardedAd';
 import { navigation } from '../stores/navigation';
 import { useTheme } from '../theme/theme';
+import { DOCK_SPACE } from './Dock';
 import { RootStack } from './RootStack';
 import { ToastHost } from './ToastHost';
 
@@ -24,6 +26,7 @@ export function AppShell(): ReactElement {
     <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsNavigationReady(true)}>
       <PortalHost>
         <RootStack />
+        <ListenBar dockSpace={DOCK_SPACE} />
         <AddSheet />
         <CompanionSheet />
         {isNavigationReady && <IncomingShares />}

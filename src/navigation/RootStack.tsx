@@ -6,6 +6,7 @@ import { LicencesScreen } from '../features/about/LicencesScreen';
 import { ArticleImportScreen } from '../features/article-import/ArticleImportScreen';
 import { openAddSheet } from '../features/library/AddSheet';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { SpeedReaderScreen } from '../features/speed-reader/SpeedReaderScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
 import { Tabs } from './Tabs';
@@ -23,6 +24,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ArticleImport">
         {(props) => <ArticleImportScreen {...props} onAddPdf={openAddSheet} />}
       </Stack.Screen>
+      <Stack.Screen name="SpeedReader" component={SpeedReaderScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
+import type { SpeechService } from '../domain/playback/speech';
 import type { AdService } from './ads';
+import type { AudioService } from './audio';
 import type { ClipPlayer } from './clipPlayer';
 import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
@@ -15,11 +17,13 @@ export interface Services {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   clipPlayer: ClipPlayer;
+  audio: AudioService;
   clock: Clock;
   EngineView: ComponentType<EngineViewProps>;
   files: FileService;
   incomingShares: IncomingShareService;
   picker: PickerService;
+  speech: SpeechService;
   tokens: TokenStore;
   uploader: FileUploader;
 }

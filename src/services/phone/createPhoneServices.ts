@@ -3,9 +3,11 @@ import { systemClock } from '../clock';
 import type { Services } from '../Services';
 import { systemClipPlayer } from '../systemClipPlayer';
 import { systemPicker } from '../systemPicker';
+import { phoneAudio } from './audio';
 import { EngineWebView } from './EngineWebView';
 import { phoneFiles } from './files';
 import { createPhoneIncomingShares } from './incomingShares';
+import { createDeviceSpeech } from './speech';
 import { secureTokenStore } from './tokens';
 import { phoneUploader } from './uploads';
 
@@ -14,11 +16,13 @@ export function createPhoneServices(apiUrl: string): Services {
     ads: firstPartyAds,
     apiUrl,
     clipPlayer: systemClipPlayer,
+    audio: phoneAudio,
     clock: systemClock,
     EngineView: EngineWebView,
     files: phoneFiles,
     incomingShares: createPhoneIncomingShares(),
     picker: systemPicker,
+    speech: createDeviceSpeech(),
     tokens: secureTokenStore,
     uploader: phoneUploader,
   };
