@@ -6,6 +6,7 @@ import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { formatReadingTime } from '../../domain/formatting';
 import type { DocumentRecord } from '../../domain/records';
+import { startListening } from '../../stores/listening';
 import { navigation } from '../../stores/navigation';
 import { progressRecords } from '../../stores/progress';
 import { enableSpeedReading } from '../../stores/speedBooks';
@@ -41,6 +42,15 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
           accessibilityLabel="Continue speed reading"
           style={styles.action}
           onPress={() => enableSpeedReading(documentId, () => navigation.navigate('SpeedReader', { documentId }))}
+        />
+      )}
+      {hasText && (
+        <Chip
+          label="Listen"
+          icon="headset-outline"
+          accessibilityLabel="Continue listening"
+          style={styles.action}
+          onPress={() => startListening(documentId)}
         />
       )}
     </View>
