@@ -1,10 +1,15 @@
+import { z } from 'zod';
 import { createPageAnchor, createWordAnchor, resolveAnchor } from '../domain/readingText/anchors';
 import type { ReadingText } from '../domain/readingText/ReadingText';
 import { progressSchema } from '../domain/records';
 import { documents } from './documents';
 import { createCollection } from './storage/createCollection';
+import { createTable } from './storage/createTable';
 
 export const progressRecords = createCollection('progress', progressSchema);
+
+/** The PDFs that were last read in the text view on this device. */
+export const textViewChoices = createTable('textViewChoice', z.object({ id: z.string() }));
 
 /** Counts saves, so that one which waits for a chunk never overwrites a later one. */
 const saveCounts = new Map<string, number>();

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconName } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { TOUCH_TARGET } from '../../../theme/tokens';
+
+interface ToolButtonProps {
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
+  icon: IconName;
+  color: string;
+  onPress: () => void;
+}
+
+/** An icon over its label. The label does not scale, as in a tab bar, so that every tool stays in view. */
+export function ToolButton({ label, accessibilityLabel = label, icon, color, onPress }: ToolButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { playSelectionHaptic } from '../../../components/haptics';
+import { bookmarks } from '../../../stores/annotations';
+import { openCompanion, useIsCompanionAvailable } from '../../../stores/companion';
+import { reportError } from '../../../stores/toasts';
+import { useTheme } from '../../../theme/theme';
+import { SPACING } from '../../../theme/tokens';
+import { findBookmarksAt, toggleBookmark } from '../bookmarkActions';
+import { speedReadFrom } from '../playbackActions';
+import { useReader, useReaderState } from '../readerContext';
+import { ToolButton } from './ToolButton';
+
+function BookmarkButton(): ReactElement {
+  const reader = useReader();
+  const { colors } = useTheme();
+  const records = bookmarks.useGroup(reader.documentId);
+  const isBookmarked = useReaderState((state) => findBookmarksAt(records, state.position).length > 0);
+  return (
+    <ToolButton
+      label="Bookmark"
+      accessibilityLabel={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
+      icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+      color={isBookmarked ? colors.accent : colors.text}
+      onPress={() => {
+        playSelectionHaptic();
+        toggleBookmark(reader).catch(reportError);
+      }}
+    />
+  );
+}
+
+export function Toolbar(): ReactElement {
+  const reader = useReader();
+  const { colors } = useTheme();
+  const isCompanionAvailable = useIsCompanionAvailable();
+  return (
+    <View role="toolbar" aria-label="Reading tools" style={styles.toolbar}>
+      <BookmarkButton />
+      <ToolButton label="Speed" icon="flash-outline" color={colors.text} onPress={() => speedReadFrom(reader)} />
+      {isCompanionAvailable && (
+        <ToolButton
+          label="Ask AI"
+          icon="sparkles-outline"
+          color={colors.text}
+          onPress={() => reader.requireText() && openCompanion(reader.documentId)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', paddingHorizontal: SPACING.xs } });

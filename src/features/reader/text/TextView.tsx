@@ -1,0 +1,136 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { StateView } from '../../../components/StateView';
+import type { Frame } from '../../../domain/reader/pageTransform';
+import { findRowIndex, type TextRow } from '../../../domain/reader/textRows';
+import type { ReadingText } from '../../../domain/readingText/ReadingText';
+import { useSetting } from '../../../stores/settings';
+import { READING_LINE_HEIGHT, SPACING } from '../../../theme/tokens';
+import { useReader, useReaderState } from '../readerContext';
+import { TextStatus } from '../sheets/TextStatus';
+import { TextBlock } from './TextBlock';
+import { useTextRows, type TextRows } from './useTextRows';
+import { useTextScroll } from './useTextScroll';
+
+/** More chunks are loaded when either end of the rows is within this many screens. */
+const LOAD_AHEAD_SCREENS = 3;
+
+interface TextViewProps {
+  frame: Frame;
+  /** The space kept before the first row and after the last, whether or not the bars show. */
+  topInset: number;
+  bottomInset: number;
+}
+
+type TextListProps = TextViewProps & { text: ReadingText; startWordIndex: number; source: TextRows; rows: TextRow[] };
+
+function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomInset }: TextListProps): ReactElement {
+  const reader = useReader();
+  const list = useRef<FlashListRef<TextRow>>(null);
+  const fontFamily = useSetting('fontFamily');
+  const fontSize = useSetting('fontSize');
+  const typeface = useMemo(() => ({ fontFamily, fontSize }), [fontFamily, fontSize]);
+  const [initialIndex] = useState(() => findRowIndex(rows, startWordIndex));
+  const scroll = useTextScroll({
+    list,
+    text,
+    rows,
+    hasEnd: source.hasEnd,
+    frame,
+    lineHeight: fontSize * READING_LINE_HEIGHT,
+    layoutKey: `${fontFamily} ${fontSize} ${frame.width}`,
+  });
+  const renderRow = useCallback(
+    ({ item }: { item: TextRow }) => (
+      <TextBlock row={item} typeface={typeface} onPress={reader.toggleBars} onLongPress={reader.toggleBars} />
+    ),
+    [typeface, reader],
+  );
+
+  return (
+    <View style={[styles.fill, !scroll.isPositioned && initialIndex > 0 && styles.hidden]}>
+      <FlashList
+        ref={list}
+        testID="text-view"
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowKind}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onLoad={scroll.onLoad}
+        onScroll={scroll.onScroll}
+        onStartReached={scroll.isPositioned ? source.loadPrevious : undefined}
+        onStartReachedThreshold={LOAD_AHEAD_SCREENS}
+        onEndReached={source.loadNext}
+        onEndReachedThreshold={LOAD_AHEAD_SCREENS}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={<View style={{ height: topInset + SPACING.sm }} />}
+        ListFooterComponent={<View style={{ height: bottomInset + 2 * SPACING.xxl }} />}
+      />
+    </View>
+  );
+}
+
+const getRowKey = (row: TextRow): string => String(row.firstWordIndex);
+const getRowKind = (row: TextRow): string => row.kind;
+
+/** The rows around one position. `onLeave` is called when a target lies outside them. */
+function TextWindow(
+  props: TextViewProps & { text: ReadingText; startWordIndex: number; onLeave: (wordIndex: number) => void },
+): ReactElement | null {
+  const { text, startWordIndex, onLeave } = props;
+  const reader = useReader();
+  const source = useTextRows(text, startWordIndex);
+  const { rows } = source;
+
+  useEffect(
+    () =>
+      reader.store.subscribe(({ target }, previous) => {
+        if (!target || target === previous.target) return;
+        const chunkIndex = text.findChunkIndex(target.wordIndex);
+        const isLoaded =
+          !!rows?.length &&
+          text.findChunkIndex(rows[0]!.firstWordIndex) <= chunkIndex &&
+          chunkIndex <= text.findChunkIndex(rows.at(-1)!.firstWordIndex);
+        if (!isLoaded) onLeave(target.wordIndex);
+      }),
+    [reader, text, rows, onLeave],
+  );
+
+  if (source.hasFailed) {
+    return (
+      <StateView isError icon="alert-circle-outline" title="This part of the text can’t be read">
+        <Button label="Try again" onPress={source.retryLoad} />
+      </StateView>
+    );
+  }
+  return rows && <TextList {...props} source={source} rows={rows} />;
+}
+
+function LoadedTextView({ text, ...props }: TextViewProps & { text: ReadingText }): ReactElement {
+  const reader = useReader();
+  const [startWordIndex, setStartWordIndex] = useState(() => reader.getWordIndex(text));
+  return (
+    <TextWindow
+      key={startWordIndex}
+      {...props}
+      text={text}
+      startWordIndex={startWordIndex}
+      onLeave={setStartWordIndex}
+    />
+  );
+}
+
+/** The reading text as a reflowed column. */
+export function TextView(props: TextViewProps): ReactElement | null {
+  const text = useReaderState((state) => state.text);
+  const hasTarget = useReaderState((state) => state.target !== null);
+  const isPdf = useReaderState((state) => state.position.page !== null);
+  if (!text) return isPdf ? <TextStatus /> : null;
+  return hasTarget ? <LoadedTextView key={text.hash} {...props} text={text} /> : null;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, hidden: { opacity: 0 } });
