@@ -9,6 +9,10 @@ import { EngineFrame } from './EngineFrame';
 import { previewFiles } from './files';
 import { previewIncomingShares } from './incomingShares';
 import { createPreviewSpeech } from './speech';
+import { CanvasPdfPage } from './CanvasPdfPage';
+import { EngineFrame } from './EngineFrame';
+import { previewFiles } from './files';
+import { previewShareSheet } from './shareSheet';
 import { previewTokenStore } from './tokens';
 import { previewUploader } from './uploads';
 
@@ -25,6 +29,9 @@ export function createPreviewServices(): Services {
     incomingShares: previewIncomingShares,
     picker: systemPicker,
     speech: createPreviewSpeech(),
+    PdfPageView: CanvasPdfPage,
+    picker: systemPicker,
+    shareSheet: previewShareSheet,
     tokens: previewTokenStore,
     uploader: previewUploader,
   };

@@ -7,6 +7,7 @@ import { ArticleImportScreen } from '../features/article-import/ArticleImportScr
 import { openAddSheet } from '../features/library/AddSheet';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { SpeedReaderScreen } from '../features/speed-reader/SpeedReaderScreen';
+import { ReaderScreen } from '../features/reader/ReaderScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
 import { Tabs } from './Tabs';
@@ -25,6 +26,8 @@ export function RootStack(): ReactElement {
         {(props) => <ArticleImportScreen {...props} onAddPdf={openAddSheet} />}
       </Stack.Screen>
       <Stack.Screen name="SpeedReader" component={SpeedReaderScreen} />
+      {/* A swipe from the edge turns the page, and must not also leave the screen. */}
+      <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

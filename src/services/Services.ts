@@ -7,7 +7,9 @@ import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
 import type { FileService } from './files';
 import type { IncomingShareService } from './incomingShares';
+import type { PdfPageViewProps } from './pdfPageView';
 import type { PickerService } from './picker';
+import type { ShareSheetService } from './shareSheet';
 import type { TokenStore } from './tokens';
 import type { FileUploader } from './uploads';
 
@@ -24,6 +26,9 @@ export interface Services {
   incomingShares: IncomingShareService;
   picker: PickerService;
   speech: SpeechService;
+  PdfPageView: ComponentType<PdfPageViewProps>;
+  picker: PickerService;
+  shareSheet: ShareSheetService;
   tokens: TokenStore;
   uploader: FileUploader;
 }

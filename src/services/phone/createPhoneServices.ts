@@ -8,6 +8,8 @@ import { EngineWebView } from './EngineWebView';
 import { phoneFiles } from './files';
 import { createPhoneIncomingShares } from './incomingShares';
 import { createDeviceSpeech } from './speech';
+import { NativePdfPage } from './NativePdfPage';
+import { phoneShareSheet } from './shareSheet';
 import { secureTokenStore } from './tokens';
 import { phoneUploader } from './uploads';
 
@@ -23,6 +25,9 @@ export function createPhoneServices(apiUrl: string): Services {
     incomingShares: createPhoneIncomingShares(),
     picker: systemPicker,
     speech: createDeviceSpeech(),
+    PdfPageView: NativePdfPage,
+    picker: systemPicker,
+    shareSheet: phoneShareSheet,
     tokens: secureTokenStore,
     uploader: phoneUploader,
   };
