@@ -143,6 +143,8 @@ export class ReaderController {
     this.saveMove(saveWordPosition(this.documentId, text, position.wordIndex, isFinished));
   }
 
+  readonly followSpeech = (): void => this.store.setState({ isFollowingSpeech: true });
+
   readonly stopFollowingSpeech = (): void => {
     if (this.state.isFollowingSpeech) this.store.setState({ isFollowingSpeech: false });
   };

@@ -12,10 +12,12 @@ import { ReaderController } from './ReaderController';
 import { ReaderLayout } from './ReaderLayout';
 import { useReadingActivity } from './useReadingActivity';
 import { useReadingPosition } from './useReadingPosition';
+import { useSpeechFollowing } from './useSpeechFollowing';
 
 /** What runs only while no other screen covers this one. */
 function FocusedEffects(): null {
   useReadingActivity();
+  useSpeechFollowing();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }

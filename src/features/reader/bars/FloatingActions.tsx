@@ -5,6 +5,7 @@ import { formatNumber } from '../../../domain/formatting';
 import { reportError } from '../../../stores/toasts';
 import { SPACING } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
+import { useIsListeningHere } from '../useSpeechFollowing';
 
 /** After this many moves the user has settled at the new position, and the way back is no longer offered. */
 const RETURN_MOVE_COUNT = 4;
@@ -27,11 +28,19 @@ function ReturnChip(): ReactElement | null {
   return <Chip icon="arrow-undo" label={label} onPress={() => reader.jumpBack().catch(reportError)} />;
 }
 
+function FollowChip(): ReactElement | null {
+  const reader = useReader();
+  const isFollowing = useReaderState((state) => state.isFollowingSpeech);
+  if (!useIsListeningHere() || isFollowing) return null;
+  return <Chip isSelected icon="locate-outline" label="Follow the voice" onPress={reader.followSpeech} />;
+}
+
 /** The ways back, which float above the footer. */
 export function FloatingActions({ bottom }: { bottom: number }): ReactElement {
   return (
     <View style={[styles.layer, { bottom: bottom + SPACING.xs }]}>
       <ReturnChip />
+      <FollowChip />
     </View>
   );
 }

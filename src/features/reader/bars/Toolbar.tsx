@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { playSelectionHaptic } from '../../../components/haptics';
 import { bookmarks } from '../../../stores/annotations';
 import { openCompanion, useIsCompanionAvailable } from '../../../stores/companion';
+import { stopListening } from '../../../stores/listening';
 import { reportError } from '../../../stores/toasts';
 import { useTheme } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { findBookmarksAt, toggleBookmark } from '../bookmarkActions';
-import { speedReadFrom } from '../playbackActions';
+import { listenFrom, speedReadFrom } from '../playbackActions';
 import { useReader, useReaderState } from '../readerContext';
+import { useIsListeningHere } from '../useSpeechFollowing';
 import { ToolButton } from './ToolButton';
 
 function BookmarkButton(): ReactElement {
@@ -30,6 +32,22 @@ function BookmarkButton(): ReactElement {
   );
 }
 
+function ListenButton(): ReactElement {
+  const reader = useReader();
+  const { colors } = useTheme();
+  return useIsListeningHere() ? (
+    <ToolButton
+      label="Stop"
+      accessibilityLabel="Stop reading aloud"
+      icon="headset"
+      color={colors.accent}
+      onPress={stopListening}
+    />
+  ) : (
+    <ToolButton label="Listen" icon="headset-outline" color={colors.text} onPress={() => listenFrom(reader)} />
+  );
+}
+
 export function Toolbar(): ReactElement {
   const reader = useReader();
   const { colors } = useTheme();
@@ -37,6 +55,7 @@ export function Toolbar(): ReactElement {
   return (
     <View role="toolbar" aria-label="Reading tools" style={styles.toolbar}>
       <BookmarkButton />
+      <ListenButton />
       <ToolButton label="Speed" icon="flash-outline" color={colors.text} onPress={() => speedReadFrom(reader)} />
       {isCompanionAvailable && (
         <ToolButton

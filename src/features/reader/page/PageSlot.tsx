@@ -1,18 +1,18 @@
-import { memo, useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { PageSize } from '../../../domain/pdfInfo';
-import { computePageLayout, revealBox, type Frame } from '../../../domain/reader/pageTransform';
+import { computePageLayout, type Frame } from '../../../domain/reader/pageTransform';
 import { uniteBoxes } from '../../../domain/reader/pageWords';
 import { useSetting } from '../../../stores/settings';
 import { createThemedStyles } from '../../../theme/theme';
-import { useReaderState } from '../readerContext';
 import { PageImage } from './PageImage';
 import { LiveMarks } from './PageMarks';
 import { usePageGestures } from './usePageGestures';
 import { usePageWords } from './usePageWords';
 import { usePageZoom, useSettledTransform } from './usePageZoom';
+import { useRevealedTarget } from './useRevealedTarget';
 
 const PAGE_GAP = 12;
 /** Beyond this the native view would take more memory than the sharper text is worth. */
@@ -47,17 +47,7 @@ export const PageSlot = memo(function PageSlot(props: PageSlotProps): ReactEleme
   const settled = useSettledTransform(zoom, layout.initial);
   const gesture = usePageGestures({ page, pageCount, pageWords, layout, zoom, pagerPosition });
 
-  const target = useReaderState((state) => (isCurrent ? state.target : null));
-  const revealWord = useEffectEvent((wordIndex: number) => {
-    const word = pageWords.words[pageWords.wordIndexes.indexOf(wordIndex)];
-    if (!word) return;
-    const current = zoom.getTransform();
-    const revealed = revealBox(layout, current, word);
-    if (Math.hypot(revealed.x - current.x, revealed.y - current.y) > 1) zoom.animateTo(revealed);
-  });
-  useEffect(() => {
-    if (target) revealWord(target.wordIndex);
-  }, [target, pageWords]);
+  useRevealedTarget(zoom, layout, isCurrent ? pageWords : null);
 
   const { x, y, scale } = zoom;
   const stride = viewport.width + PAGE_GAP;
