@@ -8,7 +8,9 @@ CREATE TABLE password_reset_codes (
 -- A pull cursor is the epoch and a sequence number. A new epoch makes every device upload and download everything.
 ALTER TABLE users
     ADD COLUMN sync_epoch    uuid NOT NULL DEFAULT gen_random_uuid(),
-    ADD COLUMN sync_sequence bigint NOT NULL DEFAULT 0;
+    ADD COLUMN sync_sequence bigint NOT NULL DEFAULT 0,
+    -- The total size of the account's files.
+    ADD COLUMN file_bytes    bigint NOT NULL DEFAULT 0;
 
 CREATE TABLE sync_records (
     user_id    uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,

@@ -18,7 +18,7 @@ import (
 // NewRecord returns a live record, written at StartTime, whose data is {"text": text}.
 func NewRecord(collection, id, text string) cloudsync.Record {
 	data, _ := json.Marshal(map[string]string{"text": text})
-	return cloudsync.Record{Collection: collection, ID: id, UpdatedAt: StartTime.UnixMilli(), Data: data}
+	return cloudsync.Record{Collection: collection, ID: id, UpdatedAt: StartTime.UnixMilli(), Data: string(data)}
 }
 
 // Push sends records as deviceID and requires success.

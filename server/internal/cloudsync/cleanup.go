@@ -38,8 +38,12 @@ func (s *Service) deleteFileRecords(ctx context.Context, tx pgx.Tx, accountID uu
 		return nil, err
 	}
 	rows, _ = tx.Query(ctx, `
-		UPDATE sync_records SET deleted = true, updated_at = $5, sequence = $4::bigint + array_position($3, id)
-		WHERE user_id = $1 AND collection = $2 AND id = ANY ($3::text[]) RETURNING (data::json ->> 'blobId')::uuid`,
+		WITH removed AS (
+			UPDATE sync_records SET deleted = true, updated_at = $5, sequence = $4::bigint + array_position($3, id)
+			WHERE user_id = $1 AND collection = $2 AND id = ANY ($3::text[]) RETURNING data::json),
+		counted AS (
+			UPDATE users SET file_bytes = file_bytes - (SELECT sum((data ->> 'byteCount')::bigint) FROM removed) WHERE id = $1)
+		SELECT (data ->> 'blobId')::uuid FROM removed`,
 		accountID, filesCollection, fileIDs, previous.sequence, s.clock.Now().UnixMilli())
 	return pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 }

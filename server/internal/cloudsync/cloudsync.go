@@ -6,7 +6,6 @@ package cloudsync
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"strconv"
@@ -39,11 +38,11 @@ type Config struct {
 
 // Record is one version of a synced record. The server does not interpret Data.
 type Record struct {
-	Collection string          `json:"collection"`
-	ID         string          `json:"id"`
-	UpdatedAt  int64           `json:"updatedAt"`
-	Deleted    bool            `json:"deleted"`
-	Data       json.RawMessage `json:"data"`
+	Collection string `json:"collection"`
+	ID         string `json:"id"`
+	UpdatedAt  int64  `json:"updatedAt"`
+	Deleted    bool   `json:"deleted"`
+	Data       string `json:"data"`
 }
 
 // Service stores and serves records and files.
@@ -58,6 +57,9 @@ type Service struct {
 func NewService(pool *pgxpool.Pool, clock clock.Clock, blobs *blob.Store, config Config) *Service {
 	return &Service{pool: pool, clock: clock, blobs: blobs, config: config}
 }
+
+// GetFileQuota returns the number of bytes that an account's files may occupy.
+func (s *Service) GetFileQuota() int64 { return s.config.MaxAccountFileBytes }
 
 // cursor is a position in an account's sequence of writes.
 type cursor struct {
@@ -95,7 +97,7 @@ func reserveSequence(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, count 
 // scanRecord reads the columns collection, id, updated_at, deleted and data, followed by extraColumns.
 func scanRecord(row pgx.CollectableRow, extraColumns ...any) (Record, error) {
 	var record Record
-	columns := []any{&record.Collection, &record.ID, &record.UpdatedAt, &record.Deleted, (*[]byte)(&record.Data)}
+	columns := []any{&record.Collection, &record.ID, &record.UpdatedAt, &record.Deleted, &record.Data}
 	err := row.Scan(append(columns, extraColumns...)...)
 	return record, err
 }

@@ -93,8 +93,9 @@ func (s *Service) checkUpload(ctx context.Context, db database.Querier, key File
 	)
 	err := db.QueryRow(ctx, `SELECT
 		EXISTS (SELECT FROM sync_records WHERE user_id = $1 AND collection = $2 AND id = $3 AND NOT deleted),
-		(SELECT coalesce(sum((data::json ->> 'byteCount')::bigint), 0) FROM sync_records
-			WHERE user_id = $1 AND collection = $4 AND id <> $5 AND NOT deleted)`,
+		file_bytes - coalesce((SELECT (data::json ->> 'byteCount')::bigint FROM sync_records
+			WHERE user_id = $1 AND collection = $4 AND id = $5 AND NOT deleted), 0)
+		FROM users WHERE id = $1`,
 		key.AccountID, documentsCollection, key.DocumentID, filesCollection, key.getRecordID()).
 		Scan(&hasDocument, &usedBytes)
 	switch {
@@ -127,10 +128,12 @@ func (s *Service) writeFileRecord(ctx context.Context, tx pgx.Tx, key FileKey, s
 		return blob.Blob{}, err
 	}
 	_, err = tx.Exec(ctx, `
+		WITH counted AS (UPDATE users SET file_bytes = file_bytes + $7 WHERE id = $1)
 		INSERT INTO sync_records (user_id, collection, id, sequence, updated_at, claimed_at, deleted, device_id, data)
 		VALUES ($1, $2, $3, $4, $5, $5, false, '', $6)
 		ON CONFLICT (user_id, collection, id) DO UPDATE SET sequence = $4, updated_at = $5, deleted = false, data = $6`,
-		key.AccountID, filesCollection, key.getRecordID(), previous.sequence+1, s.clock.Now().UnixMilli(), string(data))
+		key.AccountID, filesCollection, key.getRecordID(), previous.sequence+1, s.clock.Now().UnixMilli(), string(data),
+		stored.ByteCount-replaced.ByteCount)
 	if err != nil {
 		return blob.Blob{}, fmt.Errorf("write file record: %w", err)
 	}

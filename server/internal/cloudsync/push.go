@@ -3,8 +3,8 @@ package cloudsync
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -101,7 +101,7 @@ func BuildUpsertArguments(accountID uuid.UUID, deviceID string, previousSequence
 	collections, ids, data := make([]string, count), make([]string, count), make([]string, count)
 	updatedAts, claimedAts, deleted := make([]int64, count), make([]int64, count), make([]bool, count)
 	for index, record := range records {
-		collections[index], ids[index], data[index] = record.Collection, record.ID, string(record.Data)
+		collections[index], ids[index], data[index] = record.Collection, record.ID, record.Data
 		updatedAts[index], claimedAts[index], deleted[index] = record.UpdatedAt, record.UpdatedAt, record.Deleted
 		if record.UpdatedAt > now.Add(maxClockError).UnixMilli() {
 			updatedAts[index] = now.UnixMilli()
@@ -121,8 +121,8 @@ func validateBatch(records []Record) error {
 			return apperr.New(apperr.InvalidRequest, "records[%d] repeats the collection and id of an earlier record", index)
 		case len(record.Data) > maxRecordBytes:
 			return apperr.New(apperr.TooLarge, "records[%d].data exceeds %d bytes", index, maxRecordBytes)
-		case !utf8.Valid(record.Data):
-			return apperr.New(apperr.InvalidRequest, "records[%d].data is not UTF-8", index)
+		case strings.ContainsRune(record.Data, 0):
+			return apperr.New(apperr.InvalidRequest, "records[%d].data contains an unescaped NUL", index)
 		}
 		isSeen[key] = true
 	}

@@ -89,7 +89,8 @@ func validateRequest(w http.ResponseWriter, r *http.Request, operation Operation
 	for index, name := range matched.Keys {
 		pathParameters[name] = matched.Values[index]
 	}
-	options := &openapi3filter.Options{ExcludeRequestBody: operation.isUpload}
+	// KeepValidatedValue binds the request from the value that was validated, without parsing the body again.
+	options := &openapi3filter.Options{ExcludeRequestBody: operation.isUpload, KeepValidatedValue: true}
 	options.WithCustomSchemaErrorFunc(describeSchemaError)
 	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
 		Request: r, PathParams: pathParameters, Route: operation.Route, Options: options,

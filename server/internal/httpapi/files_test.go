@@ -52,7 +52,7 @@ func TestFiles(t *testing.T) {
 	t.Run("an upload is announced as a file record", func(t *testing.T) {
 		actual := newAccountWithPDF(t, server).Pull("").Records[1]
 		require.Equal(t, []string{"file", "d1:pdf"}, []string{actual.Collection, actual.ID})
-		require.Contains(t, string(actual.Data), `"byteCount":20`)
+		require.Contains(t, actual.Data, `"byteCount":20`)
 	})
 	t.Run("a second upload replaces the first", func(t *testing.T) {
 		client := newAccountWithPDF(t, server)
@@ -84,6 +84,11 @@ func TestFiles(t *testing.T) {
 		require.Equal(t, apperr.NotFound, downloadPDF(client).GetErrorCode())
 		require.Zero(t, countBlobs(t, server, client))
 		require.True(t, client.Pull(cursor).Records[0].Deleted)
+	})
+	t.Run("deleting a document frees its quota", func(t *testing.T) {
+		client := newAccountWithPDF(t, server)
+		client.Push("a", newDocumentDelete(time.Second), apitest.NewRecord("document", "d2", ""))
+		require.Equal(t, http.StatusNoContent, client.UploadPDF("d2", pdfContent).Status)
 	})
 	t.Run("a delete that loses keeps the files", func(t *testing.T) {
 		client := newAccountWithPDF(t, server)

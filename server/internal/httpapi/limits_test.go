@@ -38,10 +38,10 @@ func TestMalformedRequestsGetAClientError(t *testing.T) {
 		{"no body", http.MethodPost, "/sync/push", ``, apperr.InvalidRequest},
 		{"a wrong type", http.MethodPost, "/sync/push", `{"deviceId":1,"records":[]}`, apperr.InvalidRequest},
 		{"deep nesting", http.MethodPost, "/sync/push", strings.Repeat("[", 100_000), apperr.InvalidRequest},
-		{"bytes that are not UTF-8", http.MethodPost, "/sync/push", `{"deviceId":"a","records":[
-			{"collection":"goal","id":"g","updatedAt":0,"deleted":false,"data":{"a":"` + "\xff" + `"}}]}`, apperr.InvalidRequest},
+		{"a NUL in data", http.MethodPost, "/sync/push", `{"deviceId":"a","records":[
+			{"collection":"goal","id":"g","updatedAt":0,"deleted":false,"data":"\u0000"}]}`, apperr.InvalidRequest},
 		{"a time past 64 bits", http.MethodPost, "/sync/push", `{"deviceId":"a","records":[
-			{"collection":"goal","id":"g","updatedAt":1e30,"deleted":false,"data":{}}]}`, apperr.InvalidRequest},
+			{"collection":"goal","id":"g","updatedAt":1e30,"deleted":false,"data":"{}"}]}`, apperr.InvalidRequest},
 		{"a document id with dots", http.MethodGet, "/files/..%2Fother/pdf", ``, apperr.InvalidRequest},
 		{"an unknown path", http.MethodGet, "/unknown", ``, apperr.NotFound},
 		{"an unknown method", http.MethodPut, "/sync/push", ``, apperr.MethodNotAllowed},

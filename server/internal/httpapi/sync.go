@@ -28,6 +28,7 @@ func (h *Handlers) PullRecords(ctx context.Context, request PullRecordsRequestOb
 	}
 	return PullRecords200JSONResponse{
 		Records: page.Records, Cursor: page.Cursor, HasMore: page.HasMore, ServerTime: h.Clock.Now().UnixMilli(),
+		FileQuotaBytes: h.Sync.GetFileQuota(),
 	}, nil
 }
 

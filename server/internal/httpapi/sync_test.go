@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"encoding/json"
 	"fmt"
 	"net/http"
 	"strings"
@@ -91,7 +90,7 @@ func TestPush(t *testing.T) {
 	})
 	t.Run("keeps a NUL and an unpaired surrogate", func(t *testing.T) {
 		client, record := server.NewAccount(), newVersion("", 0, false)
-		record.Data = json.RawMessage(`{"text":"a\u0000b\ud83d'; --"}`)
+		record.Data = `{"text":"a\u0000b\ud83d'; --"}`
 		client.Push("a", record)
 		require.Equal(t, []cloudsync.Record{record}, client.Pull("").Records)
 	})

@@ -3,6 +3,9 @@ import type { RecordFields, SyncedRecord } from '../../domain/records';
 import { getCorrectedTime, getDeviceId } from '../device';
 import { createTable, type Table, type TableOptions, type TableReader } from './createTable';
 
+/** An edit follows the version that it replaces by at least this, and so beats 1 ms amendments of that version. */
+const MIN_EDIT_STEP_MS = 10;
+
 /** Synced records. Reads leave out deleted records. */
 export interface Collection<Synced extends SyncedRecord> extends TableReader<Synced> {
   readonly type: string;
@@ -13,6 +16,8 @@ export interface Collection<Synced extends SyncedRecord> extends TableReader<Syn
   save(fields: RecordFields<Synced>): Promise<void>;
   /** Changes some fields. It writes nothing when the record is gone or already has those values. */
   update(id: string, changes: Partial<RecordFields<Synced>>): Promise<void>;
+  /** Writes a change that the user did not make. It keeps the records' times, so any edit elsewhere still wins. */
+  amend(records: readonly Synced[]): Promise<void>;
   /** Soft-deletes records. */
   remove(...ids: string[]): Promise<void>;
 }
@@ -25,12 +30,19 @@ export function createCollection<Synced extends SyncedRecord>(
   const table = createTable(type, schema, { ...options, isHidden: (record) => record.deleted });
 
   /** Every local write passes through here, so the dirty records are exactly the sync queue. */
-  function writeRecords(records: RecordFields<Synced>[], deleted: boolean): Promise<void> {
+  function writeRecords(records: readonly Synced[], minStepMs: number): Promise<void> {
     return table.putRows(
-      records.map((fields) => {
-        const updatedAt = Math.max(getCorrectedTime(), (table.getStored(fields.id)?.updatedAt ?? 0) + 1);
-        return { ...fields, updatedAt, deleted, deviceId: getDeviceId(), isDirty: true } as Synced;
+      records.map((record) => {
+        const updatedAt = Math.max(record.updatedAt, (table.getStored(record.id)?.updatedAt ?? 0) + minStepMs);
+        return { ...record, updatedAt, deviceId: getDeviceId(), isDirty: true };
       }),
+    );
+  }
+
+  function writeNow(records: RecordFields<Synced>[], deleted: boolean): Promise<void> {
+    return writeRecords(
+      records.map((fields) => ({ ...fields, updatedAt: getCorrectedTime(), deleted }) as Synced),
+      MIN_EDIT_STEP_MS,
     );
   }
 
@@ -46,14 +58,15 @@ export function createCollection<Synced extends SyncedRecord>(
     useAll,
     useGroup,
     subscribe,
-    save: (fields) => writeRecords([fields], false),
+    amend: (records) => writeRecords(records, 1),
+    save: (fields) => writeNow([fields], false),
     async update(id, changes) {
       const record = get(id);
       const hasChange = Object.entries(changes).some(([key, value]) => record?.[key as keyof Synced] !== value);
-      if (record && hasChange) await writeRecords([{ ...record, ...changes }], false);
+      if (record && hasChange) await writeNow([{ ...record, ...changes }], false);
     },
     remove: (...ids) =>
-      writeRecords(
+      writeNow(
         ids.flatMap((id) => get(id) ?? []),
         true,
       ),

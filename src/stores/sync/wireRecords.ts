@@ -1,0 +1,22 @@
+import type { z } from 'zod';
+import type { SyncedRecord } from '../../domain/records';
+import type { ApiSchemas } from '../../services/api/client';
+
+export type WireRecord = ApiSchemas['SyncRecord'];
+
+export function encodeRecord(collection: string, record: SyncedRecord): WireRecord {
+  const { id, updatedAt, deleted, isDirty: _isDirty, ...fields } = record;
+  return { collection, id, updatedAt, deleted, data: JSON.stringify(fields) };
+}
+
+/** Undefined for a record that this release cannot read, which then costs only itself. */
+export function decodeRecord<Row>(
+  schema: z.ZodType<Row>,
+  { id, updatedAt, deleted, data }: WireRecord,
+): Row | undefined {
+  try {
+    return schema.parse({ ...JSON.parse(data), id, updatedAt, deleted, isDirty: false });
+  } catch {
+    return undefined;
+  }
+}
