@@ -1,10 +1,14 @@
+import { createSocketPush } from '../src/services/push';
 import type { Services } from '../src/services/Services';
 import { createFakeAds } from './ads.fake';
 import { exposeControls } from './controls';
+import { createFakePush } from './push.fake';
 
 /** The fakes that both development entries and the Jest tests hand in. */
-export function createFakeServices(): Pick<Services, 'ads'> {
+export function createFakeServices(): Pick<Services, 'ads' | 'push'> {
   const ads = createFakeAds();
   exposeControls('ads', ads);
-  return { ads };
+  const push = createFakePush(createSocketPush());
+  exposeControls('push', push);
+  return { push, ads };
 }

@@ -686,9 +686,8 @@ components:
         deleted:
           type: boolean
         data:
-          type: object
-          additionalProperties: true
-          description: The record's other fields, at most 256 KB.
+          type: string
+          description: The record's other fields as JSON text, at most 256 KB. The server does not parse it.
     PushRequest:
       type: object
       required: [deviceId, records]
@@ -717,7 +716,7 @@ components:
           type: string
     PullPage:
       type: object
-      required: [records, cursor, hasMore, serverTime]
+      required: [records, cursor, hasMore, serverTime, fileQuotaBytes]
       properties:
         records:
           type: array
@@ -725,6 +724,9 @@ components:
             $ref: '#/components/schemas/SyncRecord'
         cursor:
           type: string
+        fileQuotaBytes:
+          type: integer
+          format: int64
         hasMore:
           type: boolean
         serverTime:

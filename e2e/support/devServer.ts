@@ -26,7 +26,7 @@ async function findFreePort() {
   return port;
 }
 
-function createDatabaseUrl(databaseName: string) {
+export function createDatabaseUrl(databaseName: string) {
   const url = new URL(DATABASE_URL);
   url.pathname = databaseName;
   return url.href;

@@ -32,8 +32,9 @@ export function formatCountdown(seconds: number): string {
   return `${Math.floor(total / 60)}:${String(total % 60).padStart(2, '0')}`;
 }
 
-/** `340 KB`, `2.5 MB` */
+/** `340 KB`, `2.5 MB`, `5 GB` */
 export function formatFileSize(byteCount: number): string {
   const kilobytes = byteCount / 1024;
+  if (kilobytes >= 1000 * 1024) return `${Number((kilobytes / 1024 ** 2).toFixed(1))} GB`;
   return kilobytes < 1000 ? `${Math.ceil(kilobytes)} KB` : `${Number((kilobytes / 1024).toFixed(1))} MB`;
 }

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { PortalHost } from '../components/Portal';
 import { CompanionSheet } from '../features/companion/CompanionSheet';
 import { IncomingShares } from '../features/incoming-share/IncomingShares';
+import { DownloadSheet } from '../features/account/DownloadSheet';
 import { AddSheet } from '../features/library/AddSheet';
 import { ListenBar } from '../features/listen/ListenBar';
 import { LimitSheet } from '../features/rewards/LimitSheet';
@@ -30,6 +31,7 @@ export function AppShell(): ReactElement {
         <AddSheet />
         <CompanionSheet />
         {isNavigationReady && <IncomingShares />}
+        <DownloadSheet />
         <LimitSheet />
         <RewardedAd />
       </PortalHost>

@@ -5,6 +5,9 @@ import { LegalScreen } from '../features/about/LegalScreen';
 import { LicencesScreen } from '../features/about/LicencesScreen';
 import { ArticleImportScreen } from '../features/article-import/ArticleImportScreen';
 import { openAddSheet } from '../features/library/AddSheet';
+import { AccountScreen } from '../features/account/AccountScreen';
+import { ResetPasswordScreen } from '../features/account/ResetPasswordScreen';
+import { SignInScreen } from '../features/account/SignInScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { SpeedReaderScreen } from '../features/speed-reader/SpeedReaderScreen';
 import { ReaderScreen } from '../features/reader/ReaderScreen';
@@ -28,6 +31,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SpeedReader" component={SpeedReaderScreen} />
       {/* A swipe from the edge turns the page, and must not also leave the screen. */}
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { DockSpaceContext } from '../components/bottomInset';
+import { AccountCard } from '../features/account/AccountCard';
 import { CompanionSection } from '../features/companion/CompanionSection';
 import { openAddSheet } from '../features/library/AddSheet';
 import { LibraryScreen } from '../features/library/LibraryScreen';
@@ -24,7 +25,7 @@ function StatsTab(): ReactElement {
 
 function SettingsTab(): ReactElement {
   return (
-    <SettingsScreen>
+    <SettingsScreen account={<AccountCard />}>
       <CompanionSection />
       <AllowancesCard />
     </SettingsScreen>

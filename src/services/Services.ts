@@ -10,6 +10,7 @@ import type { IncomingShareService } from './incomingShares';
 import type { PdfPageViewProps } from './pdfPageView';
 import type { PickerService } from './picker';
 import type { ShareSheetService } from './shareSheet';
+import type { PushService } from './push';
 import type { TokenStore } from './tokens';
 import type { FileUploader } from './uploads';
 
@@ -29,6 +30,7 @@ export interface Services {
   PdfPageView: ComponentType<PdfPageViewProps>;
   picker: PickerService;
   shareSheet: ShareSheetService;
+  push: PushService;
   tokens: TokenStore;
   uploader: FileUploader;
 }

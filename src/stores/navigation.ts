@@ -18,6 +18,9 @@ export type RouteParams = {
   ArticleImport: { url?: string; source?: 'clipboard' } | undefined;
   Premium: undefined;
   Voices: undefined;
+  SignIn: undefined;
+  ResetPassword: { email: string };
+  Account: undefined;
   About: undefined;
   Legal: { topic: 'privacy' | 'terms' };
   Licences: undefined;

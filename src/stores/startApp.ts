@@ -5,6 +5,7 @@ import { ensureDeviceId } from './device';
 import { startExtractionQueue } from './pdfExtraction/extractionQueue';
 import { startAllowanceUpdates } from './rewards';
 import { loadStorage } from './storage/snapshot';
+import { startSync } from './sync/startSync';
 import { reportError } from './toasts';
 
 /** What must finish before the first screen. */
@@ -17,6 +18,6 @@ export async function loadApp(): Promise<void> {
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startBackgroundWork(): () => void {
   finishInterruptedDeletions().catch(reportError);
-  const stopFunctions: (() => void)[] = [startAllowanceUpdates(), startExtractionQueue()];
+  const stopFunctions: (() => void)[] = [startAllowanceUpdates(), startExtractionQueue(), startSync()];
   return () => stopFunctions.forEach((stop) => stop());
 }

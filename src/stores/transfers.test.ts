@@ -1,6 +1,7 @@
 import { installTestServices } from '../../test/testServices';
 import { serveFiles } from '../../test/voices/fileServer';
 import { NetworkError } from '../services/api/client';
+import { startAccountSession } from './session';
 import { downloadFile, uploadFile } from './transfers';
 
 const CONTENT = Uint8Array.from({ length: 600_000 }, (_, index) => index % 251);
@@ -10,7 +11,7 @@ let server;
 
 beforeEach(async () => {
   const services = await installTestServices({ uploader });
-  await services.tokens.setToken('account', 'account-token');
+  await startAccountSession({ accountId: 'x', email: 'reader@example.org', token: 'account-token' });
   files = services.files;
   server = serveFiles({ '/file': CONTENT });
 });

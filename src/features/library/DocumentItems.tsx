@@ -9,10 +9,10 @@ import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import type { LibraryEntry } from '../../domain/library';
 import type { DocumentRecord } from '../../domain/records';
-import { navigation } from '../../stores/navigation';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { Cover } from './Cover';
+import { readDocument } from './openDocument';
 import { useEntrySummary, type EntrySummary } from './useEntrySummary';
 
 interface ItemProps {
@@ -29,7 +29,7 @@ function createItemControl({ entry, onShowActions }: ItemProps, summary: EntrySu
   const documentId = entry.document.id;
   return {
     'aria-label': summary.accessibilityLabel,
-    onPress: () => navigation.navigate('Reader', { documentId }),
+    onPress: () => readDocument(documentId),
     onLongPress: () => {
       playSelectionHaptic();
       onShowActions(documentId);
@@ -42,6 +42,7 @@ function TypeBadges({ document, summary }: PartProps): ReactElement {
   return (
     <>
       <Badge label={summary.typeLabel} tone={colors[document.type]} />
+      {summary.needsDownload && <Icon name="cloud-download-outline" size={15} color={colors.textSecondary} />}
       {document.speedEnabled && <Icon name="flash" size={14} color={colors.accent} />}
     </>
   );

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Row, type RowProps } from '../../components/Row';
 import type { DocumentRecord } from '../../domain/records';
 import { cancelExtraction, retryExtraction, useExtractionState } from '../../stores/extraction';
-import { navigation } from '../../stores/navigation';
 import { enableSpeedReading } from '../../stores/speedBooks';
 import { reportError, showToast } from '../../stores/toasts';
+import { speedReadDocument } from './openDocument';
 
 interface DocumentMenuProps {
   document: DocumentRecord;
@@ -17,7 +17,7 @@ interface DocumentMenuProps {
 export function DocumentMenu({ document, onRename, onDelete, onClose }: DocumentMenuProps): ReactElement {
   const documentId = document.id;
   const { status, progress } = useExtractionState(documentId);
-  const openSpeedReader = (): void => navigation.navigate('SpeedReader', { documentId });
+  const openSpeedReader = (): void => speedReadDocument(documentId);
   const announceSpeedBook = (): void =>
     showToast({ message: 'Speed reading is on', action: { label: 'Start', onPress: openSpeedReader } });
 

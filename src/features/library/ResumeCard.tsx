@@ -6,12 +6,10 @@ import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { formatReadingTime } from '../../domain/formatting';
 import type { DocumentRecord } from '../../domain/records';
-import { startListening } from '../../stores/listening';
-import { navigation } from '../../stores/navigation';
 import { progressRecords } from '../../stores/progress';
-import { enableSpeedReading } from '../../stores/speedBooks';
 import { SPACING } from '../../theme/tokens';
 import { Cover } from './Cover';
+import { listenToDocument, readDocument, speedReadDocument } from './openDocument';
 
 /** Below this width, in points at normal text size, the three buttons move under the cover. */
 const SIDE_BY_SIDE_WIDTH = 380;
@@ -33,7 +31,7 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
         label="Read"
         accessibilityLabel="Continue reading"
         style={styles.action}
-        onPress={() => navigation.navigate('Reader', { documentId })}
+        onPress={() => readDocument(documentId)}
       />
       {hasText && (
         <Chip
@@ -41,7 +39,7 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
           icon="flash-outline"
           accessibilityLabel="Continue speed reading"
           style={styles.action}
-          onPress={() => enableSpeedReading(documentId, () => navigation.navigate('SpeedReader', { documentId }))}
+          onPress={() => speedReadDocument(documentId)}
         />
       )}
       {hasText && (
@@ -50,7 +48,7 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
           icon="headset-outline"
           accessibilityLabel="Continue listening"
           style={styles.action}
-          onPress={() => startListening(documentId)}
+          onPress={() => listenToDocument(documentId)}
         />
       )}
     </View>

@@ -3,12 +3,14 @@ import { formatOpenedDate, type LibraryEntry } from '../../domain/library';
 import { getServices } from '../../services/Services';
 import { useExtractionState } from '../../stores/extraction';
 import { progressRecords } from '../../stores/progress';
+import { useNeedsDownload } from '../../stores/sync/documentContent';
 
 export interface EntrySummary {
   typeLabel: string;
   /** The last opened date and the length, or what is wrong. */
   detail: string;
   hasProblem: boolean;
+  needsDownload: boolean;
   percentage: number;
   accessibilityLabel: string;
 }
@@ -18,9 +20,10 @@ export function useEntrySummary({ document, openedAt }: LibraryEntry): EntrySumm
   const percentage = Math.floor(progressRecords.useRow(document.id)?.progressPct ?? 0);
   const { status, progress } = useExtractionState(document.id);
   const hasProblem = status === 'corrupt' || status === 'passwordRequired' || status === 'tooManyPages';
+  const needsDownload = useNeedsDownload(document);
   const typeLabel = document.type === 'pdf' ? 'PDF' : 'Article';
 
-  const parts = [formatOpenedDate(openedAt, getServices().clock.getTime())];
+  const parts = [needsDownload ? 'Not downloaded' : formatOpenedDate(openedAt, getServices().clock.getTime())];
   if (progress !== null) parts.push(`Preparing ${Math.floor(progress * 100)}%`);
   else if (document.pageCount) parts.push(formatCount(document.pageCount, 'page'));
   else if (document.wordCount > 0) parts.push(formatReadingTime(document.wordCount));
@@ -28,5 +31,5 @@ export function useEntrySummary({ document, openedAt }: LibraryEntry): EntrySumm
 
   const speedLabel = document.speedEnabled ? ', speed reading on' : '';
   const accessibilityLabel = `${document.title}, ${typeLabel}${speedLabel}, ${detail}, ${percentage}% read`;
-  return { typeLabel, detail, hasProblem, percentage, accessibilityLabel };
+  return { typeLabel, detail, hasProblem, needsDownload, percentage, accessibilityLabel };
 }

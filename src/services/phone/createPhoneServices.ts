@@ -1,5 +1,6 @@
 import { firstPartyAds } from '../ads';
 import { systemClock } from '../clock';
+import { createSocketPush } from '../push';
 import type { Services } from '../Services';
 import { systemClipPlayer } from '../systemClipPlayer';
 import { systemPicker } from '../systemPicker';
@@ -28,6 +29,7 @@ export function createPhoneServices(apiUrl: string): Services {
     PdfPageView: NativePdfPage,
     picker: systemPicker,
     shareSheet: phoneShareSheet,
+    push: createSocketPush(),
     tokens: secureTokenStore,
     uploader: phoneUploader,
   };
