@@ -7,7 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@bjorn3',
   'any-ascii',
-  'franc(-min)?',
+  'franc',
   'trigram-utils',
   'n-gram',
   'collapse-white-space',

@@ -10,8 +10,6 @@ import { previewFiles } from './files';
 import { previewIncomingShares } from './incomingShares';
 import { createPreviewSpeech } from './speech';
 import { CanvasPdfPage } from './CanvasPdfPage';
-import { EngineFrame } from './EngineFrame';
-import { previewFiles } from './files';
 import { previewShareSheet } from './shareSheet';
 import { previewTokenStore } from './tokens';
 import { previewUploader } from './uploads';
@@ -30,7 +28,6 @@ export function createPreviewServices(): Services {
     picker: systemPicker,
     speech: createPreviewSpeech(),
     PdfPageView: CanvasPdfPage,
-    picker: systemPicker,
     shareSheet: previewShareSheet,
     tokens: previewTokenStore,
     uploader: previewUploader,

@@ -28,7 +28,6 @@ export interface Services {
   picker: PickerService;
   speech: SpeechService;
   PdfPageView: ComponentType<PdfPageViewProps>;
-  picker: PickerService;
   shareSheet: ShareSheetService;
   push: PushService;
   tokens: TokenStore;

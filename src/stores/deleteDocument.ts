@@ -5,7 +5,7 @@ import { refreshDocumentFiles } from './documentFiles';
 import { DOCUMENTS_DIRECTORY, getDocumentPaths } from './documentPaths';
 import { documentVisits, documents } from './documents';
 import { extractionOutcomes } from './extraction';
-import { progressRecords } from './progress';
+import { progressRecords, textViewChoices } from './progress';
 
 /** Removes what belongs to a deleted document. The files go last, so that an interrupted run is found and repeated. */
 export async function removeDocumentData(documentId: string): Promise<void> {
@@ -14,6 +14,7 @@ export async function removeDocumentData(documentId: string): Promise<void> {
   await highlights.remove(...highlights.getGroup(documentId).map(({ id }) => id));
   await clearChat(documentId);
   await documentVisits.removeRows([documentId]);
+  await textViewChoices.removeRows([documentId]);
   await extractionOutcomes.removeRows([documentId]);
   await getServices().files.removePath(getDocumentPaths(documentId).directory);
   await refreshDocumentFiles(documentId);

@@ -11,6 +11,7 @@ import { MAX_TITLE_LENGTH, type DocumentRecord } from '../../domain/records';
 import { normalizeTitle } from '../../domain/titles';
 import { deleteDocument } from '../../stores/deleteDocument';
 import { documents, renameDocument } from '../../stores/documents';
+import { useIsSyncOn } from '../../stores/sync/syncState';
 import { reportError } from '../../stores/toasts';
 import { DocumentMenu } from './DocumentMenu';
 
@@ -50,6 +51,7 @@ interface DocumentActionsProps {
 /** A document's menu, and the rename and delete sheets that follow it. */
 export function DocumentActions({ documentId, onClose }: DocumentActionsProps): ReactElement {
   const document = documents.useRow(documentId ?? '');
+  const isSyncOn = useIsSyncOn();
   const [renamed, setRenamed] = useState<DocumentRecord>();
   const [deleted, setDeleted] = useState<DocumentRecord>();
 
@@ -72,7 +74,7 @@ export function DocumentActions({ documentId, onClose }: DocumentActionsProps): 
         isOpen={!!deleted}
         isDestructive
         title="Delete this document?"
-        message={`“${deleted?.title}” will be removed with its bookmarks, highlights and chat. Your reading time stays in Stats.`}
+        message={`“${deleted?.title}” will be removed${isSyncOn ? ' from all your devices' : ''}, with its bookmarks, highlights and chat. Your reading time stays in Stats.`}
         confirmLabel="Delete"
         onConfirm={() => deleted && deleteDocument(deleted.id).catch(reportError)}
         onClose={() => setDeleted(undefined)}

@@ -27,7 +27,6 @@ export function createPhoneServices(apiUrl: string): Services {
     picker: systemPicker,
     speech: createDeviceSpeech(),
     PdfPageView: NativePdfPage,
-    picker: systemPicker,
     shareSheet: phoneShareSheet,
     push: createSocketPush(),
     tokens: secureTokenStore,
