@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
 import { Notice, StateView } from '../../components/StateView';
 import { getSiteHost } from '../../domain/articleLinks';
 import type { ScreenProps } from '../../stores/navigation';
+import { SPACING } from '../../theme/tokens';
 import { ArticlePreview } from './ArticlePreview';
 import { ImportFailureView } from './ImportFailureView';
 import { ImportForm } from './ImportForm';
@@ -53,8 +55,16 @@ export function ArticleImportScreen({ route, navigation, onAddPdf }: ArticleImpo
       const footer = (
         <>
           {!!step.saveError && <Notice isError message={step.saveError} />}
-          <Button label="Save" icon="download-outline" isBusy={step.isSaving} onPress={() => saveDraft(step.draft)} />
-          <Button label="Discard" variant="plain" disabled={step.isSaving} onPress={restartImport} />
+          <View style={styles.actions}>
+            <Button label="Discard" variant="plain" disabled={step.isSaving} onPress={restartImport} />
+            <Button
+              label="Save"
+              icon="download-outline"
+              isBusy={step.isSaving}
+              onPress={() => saveDraft(step.draft)}
+              style={styles.save}
+            />
+          </View>
         </>
       );
       return (
@@ -65,3 +75,5 @@ export function ArticleImportScreen({ route, navigation, onAddPdf }: ArticleImpo
     }
   }
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACING.sm }, save: { flex: 1 } });

@@ -47,7 +47,7 @@ const FAILURES_BY_CODE: Record<string, ImportFailure> = {
     remedy: 'getMore',
   },
   content_is_pdf: createUnsupportedFailure(
-    'This link is a PDF. Download it in your browser, then choose Add PDF. PDFs use no import.',
+    'This link is a PDF. Download it in your browser, then choose Add PDF.',
     'addPdf',
   ),
   scripts_required: createUnsupportedFailure('This page needs a browser to run its scripts before it shows any text.'),

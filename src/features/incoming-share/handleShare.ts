@@ -3,30 +3,18 @@ import { findLink } from '../../domain/articleLinks';
 import type { IncomingShare } from '../../services/incomingShares';
 import type { ExternalFile } from '../../services/picker';
 import { addPdf } from '../../stores/addPdf';
-import { documents } from '../../stores/documents';
 import { navigation } from '../../stores/navigation';
 import { reportError, showToast } from '../../stores/toasts';
 
 /** The document in the reader, when the reader is the top screen. */
-export function getOpenDocumentId(): string | undefined {
+function getOpenDocumentId(): string | undefined {
   const route = navigation.getCurrentRoute();
   return route?.name === 'Reader' ? (route.params as { documentId: string }).documentId : undefined;
 }
 
-export function addToLibrary(documentId: string): void {
-  documents
-    .update(documentId, { isInLibrary: true })
-    .then(() => showToast({ message: 'Added to your library' }), reportError);
-}
-
 async function openPdf(file: ExternalFile): Promise<void> {
-  const { documentId, isDuplicate } = await addPdf(file, { isInLibrary: false });
+  const { documentId } = await addPdf(file, { isInLibrary: false });
   if (getOpenDocumentId() !== documentId) navigation.dispatch(StackActions.push('Reader', { documentId }));
-  if (isDuplicate) return;
-  showToast({
-    message: 'Opened from another app',
-    action: { label: 'Add to library', onPress: () => addToLibrary(documentId) },
-  });
 }
 
 function openLink(text: string): void {

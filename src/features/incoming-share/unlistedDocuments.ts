@@ -4,7 +4,7 @@ import { bookmarks, highlights } from '../../stores/annotations';
 import { deleteDocument } from '../../stores/deleteDocument';
 import { documentVisits, documents } from '../../stores/documents';
 
-export const RETENTION_DAYS = 7;
+const RETENTION_DAYS = 7;
 
 /**
  * Removes the copies of PDFs that were opened from another app and never added. One with highlights or bookmarks

@@ -70,7 +70,7 @@ func isBoilerplateSegment(s *segment) bool {
 	}
 	switch {
 	case float64(s.hintedLength) > minHintedShare*float64(s.length),
-		float64(s.getInternalLinkLength()) >= minLinkDensity*float64(s.length),
+		s.isInternalLink(),
 		s.length <= maxLabelLength && s.Kind != ListItem && (labelPattern.MatchString(text) || endMarkerPattern.MatchString(text)),
 		s.length <= maxCaptionLength && metadataLinePattern.MatchString(text),
 		s.length <= maxCaptionLength && s.followsImage && s.Kind == Paragraph && (s.emphasisLength == s.length || strings.Contains(text, "©")):

@@ -83,6 +83,7 @@ func TestExtractLocatesBody(t *testing.T) {
 		"longer comments":               heading + `<div>` + renderParagraphs(0, 8) + `</div><div id="comments">` + longText + `</div>`,
 		"longer next article":           heading + `<div><article>` + renderParagraphs(0, 8) + `</article></div><div><article><h1>The board</h1>` + longText + `</article></div>`,
 		"longer list after the article": `<article>` + heading + `<div>` + renderParagraphs(0, 8) + `</div></article><section><div>` + longList + `</div></section>`,
+		"sections as articles":          `<div><article>` + heading + `<div class="text">` + renderParagraphs(0, 4) + `</div></article><article><div class="text">` + renderParagraphs(4, 8) + `</div></article></div>`,
 		"layout table":                  heading + `<table><tr><td><a href="/">Home</a><td>` + strings.Join(paragraphs, "<br><br>") + `</table>`,
 	} {
 		t.Run(name, func(t *testing.T) {

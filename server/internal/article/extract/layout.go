@@ -168,6 +168,10 @@ func (s *segment) getInternalLinkLength() int {
 	return s.linkLength - s.externalLinkLength
 }
 
+func (s *segment) isInternalLink() bool {
+	return float64(s.getInternalLinkLength()) >= minLinkDensity*float64(s.length)
+}
+
 // isStyled reports whether nearly all of the segment is italic or bold, as an editor's insertion is.
 func (s *segment) isStyled() bool {
 	return s.Kind == Heading || 10*max(s.emphasisLength, s.boldLength) >= 8*s.length

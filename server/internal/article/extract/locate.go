@@ -19,7 +19,7 @@ const (
 	// minOpeningLength is the running text after the title that must belong to the article.
 	minOpeningLength = 500
 	// maxGapCount is the number of foreign segments that may separate two parts of a body.
-	maxGapCount = 12
+	maxGapCount = 30
 )
 
 // locateBody returns the span of the article's body. Readability finds it; its own clean-up serves only as evidence,
@@ -105,7 +105,7 @@ func includeOtherParts(page *layout, body span, titleIndex int) span {
 				return
 			}
 			s := page.segments[index]
-			if s.isProse && getSignature(s) == signature && s.region.article == mainText.region.article {
+			if s.isProse && getSignature(s) == signature && isSameArticle(page, s, mainText) {
 				part := s.getFlowParent().span
 				if part.contains(body) {
 					part = span{index, index + 1}
@@ -144,6 +144,10 @@ func limitToTitledArticle(page *layout, body span, titleIndex int) span {
 	if overlap.start >= overlap.end || sumSegments(page.segments[overlap.start:overlap.end], measureFlow) < minOpeningLength {
 		return body
 	}
+	rest := page.segments[overlap.end:body.end]
+	if next := findMainSegment(rest); next != nil && !hasMainHeading(rest) && getSignature(next) == getSignature(findMainSegment(page.segments[overlap.start:overlap.end])) {
+		overlap.end = body.end // Each section of the body is an <article>.
+	}
 	return overlap
 }
 
@@ -156,6 +160,12 @@ func continuesOpening(opening *region, mainText *segment) bool {
 	return mainText.isFlow()
 }
 
+// isSameArticle also accepts an <article> that opens with running text, since another story opens with its title.
+func isSameArticle(page *layout, s, mainText *segment) bool {
+	article := s.region.article
+	return article == mainText.region.article || (article != nil && page.segments[article.start].isFlow())
+}
+
 func hasMainHeading(segments []*segment) bool {
 	for _, s := range segments {
 		if s.Kind == Heading && s.Level == 1 {
@@ -163,36 +173,4 @@ func hasMainHeading(segments []*segment) bool {
 		}
 	}
 	return false
-}
-
-// signature identifies a paragraph's markup by its own tag and class, and by the nearest class above it.
-type signature struct {
-	tag                  atom.Atom
-	class, ancestorClass string
-	ancestorDistance     int
-}
-
-func getSignature(s *segment) signature {
-	result := signature{tag: s.region.tag, class: s.region.class}
-	for r := s.region.parent; r != nil && result.class == "" && result.ancestorClass == ""; r = r.parent {
-		result.ancestorClass = r.class
-		result.ancestorDistance++
-	}
-	return result
-}
-
-// findMainSegment returns a prose segment with the signature that has the most prose, or nil.
-func findMainSegment(segments []*segment) *segment {
-	lengths := map[signature]int{}
-	var mainSegment *segment
-	maxLength := 0
-	for _, s := range segments {
-		if s.isProse {
-			key := getSignature(s)
-			if lengths[key] += s.length; lengths[key] > maxLength {
-				mainSegment, maxLength = s, lengths[key]
-			}
-		}
-	}
-	return mainSegment
 }

@@ -4,11 +4,15 @@ import (
 	"golang.org/x/net/html/atom"
 )
 
+// minHeadlineLength separates a link to another article from a linked name.
+const minHeadlineLength = 25
+
 // regionFilter drops the regions inside a body that are not part of its text.
 type regionFilter struct {
-	mainSignature                                        signature
 	page                                                 *layout
 	length, prose, internalLinks, structured, unreadable sumsByIndex
+	// mainText totals the segments that have the markup of the body's paragraphs.
+	mainText sumsByIndex
 }
 
 // dropAccessoryRegions returns the segments of body outside accessory regions. A region that holds half of the prose,
@@ -22,9 +26,10 @@ func dropAccessoryRegions(page *layout, body span) []*segment {
 		structured:    page.accumulate(func(s *segment) int { return measureIf(s, s.isStructured()) }),
 		unreadable:    page.accumulate(func(s *segment) int { return measureIf(s, !s.isReadable) }),
 	}
-	if mainText := findMainSegment(page.segments[body.start:body.end]); mainText != nil {
-		filter.mainSignature = getSignature(mainText)
-	}
+	mainSegment := findMainSegment(page.segments[body.start:body.end])
+	filter.mainText = page.accumulate(func(s *segment) int {
+		return measureIf(s, mainSegment != nil && getSignature(s) == getSignature(mainSegment))
+	})
 	var regions []*region
 	for _, r := range page.regions {
 		if r.getSegmentCount() > 0 && body.contains(r.span) && r.span != body {
@@ -60,7 +65,7 @@ func (f regionFilter) isCaptionedImage(r *region) bool {
 	if r.tag == atom.Figure {
 		return f.prose.getTotal(r) <= 3*maxCaptionLength
 	}
-	return r.tag != atom.P && first.Kind == Paragraph && first.followsImage && getSignature(first) != f.mainSignature &&
+	return r.tag != atom.P && first.Kind == Paragraph && first.followsImage && f.mainText.getTotal(r) == 0 &&
 		r.getSegmentCount() <= 2 && f.length.getTotal(r) <= maxCaptionLength
 }
 
@@ -68,9 +73,15 @@ func (f regionFilter) isLinkList(r *region) bool {
 	return r.getSegmentCount() > 1 && f.prose.getTotal(r) == 0 && 2*f.internalLinks.getTotal(r) > f.length.getTotal(r)
 }
 
-// isTeaser accepts a box that Readability rejects and that is largely links within the site.
+// isTeaser accepts a box that Readability rejects and that is largely links within the site, or a small box that opens
+// with such a link and has none of the body's own markup.
 func (f regionFilter) isTeaser(r *region) bool {
-	length := f.length.getTotal(r)
-	return r.getSegmentCount() > 1 && f.page.segments[r.start].Kind != ListItem &&
-		f.unreadable.getTotal(r) == length && 4*f.internalLinks.getTotal(r) > length
+	length, first := f.length.getTotal(r), f.page.segments[r.start]
+	if r.getSegmentCount() < 2 || first.Kind == ListItem {
+		return false
+	}
+	if f.unreadable.getTotal(r) == length && 4*f.internalLinks.getTotal(r) > length {
+		return true
+	}
+	return length <= maxPromptLength && first.length >= minHeadlineLength && first.isInternalLink() && f.mainText.getTotal(r) == 0
 }
