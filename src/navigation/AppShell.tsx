@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { PortalHost } from '../components/Portal';
 import { CompanionSheet } from '../features/companion/CompanionSheet';
-import { IncomingShares } from '../features/incoming-share/IncomingShares';
 import { DownloadSheet } from '../features/account/DownloadSheet';
+import { receiveShares } from '../features/incoming-share/receiveShares';
 import { AddSheet } from '../features/library/AddSheet';
 import { ListenBar } from '../features/listen/ListenBar';
 import { LimitSheet } from '../features/rewards/LimitSheet';
@@ -18,6 +18,7 @@ import { ToastHost } from './ToastHost';
 export function AppShell(): ReactElement {
   const { colors, isDark } = useTheme();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
+  useEffect(() => (isNavigationReady ? receiveShares() : undefined), [isNavigationReady]);
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
@@ -30,7 +31,6 @@ export function AppShell(): ReactElement {
         <ListenBar dockSpace={DOCK_SPACE} />
         <AddSheet />
         <CompanionSheet />
-        {isNavigationReady && <IncomingShares />}
         <DownloadSheet />
         <LimitSheet />
         <RewardedAd />

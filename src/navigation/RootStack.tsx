@@ -4,6 +4,7 @@ import { AboutScreen } from '../features/about/AboutScreen';
 import { LegalScreen } from '../features/about/LegalScreen';
 import { LicencesScreen } from '../features/about/LicencesScreen';
 import { ArticleImportScreen } from '../features/article-import/ArticleImportScreen';
+import { AddToLibraryBanner } from '../features/incoming-share/AddToLibraryBanner';
 import { openAddSheet } from '../features/library/AddSheet';
 import { AccountScreen } from '../features/account/AccountScreen';
 import { ResetPasswordScreen } from '../features/account/ResetPasswordScreen';
@@ -30,7 +31,11 @@ export function RootStack(): ReactElement {
       </Stack.Screen>
       <Stack.Screen name="SpeedReader" component={SpeedReaderScreen} />
       {/* A swipe from the edge turns the page, and must not also leave the screen. */}
-      <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Reader" options={{ gestureEnabled: false }}>
+        {(props) => (
+          <ReaderScreen {...props} banner={<AddToLibraryBanner documentId={props.route.params.documentId} />} />
+        )}
+      </Stack.Screen>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
