@@ -3,6 +3,7 @@ import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { runFlite } from '../engines/voice/runFlite';
+import { synthesizeSpeech } from '../engines/voice/synthesize';
 
 const FLITE_VOICES = {
   slt: { name: 'Clara', description: 'Female, American accent', language: 'en-US' },
@@ -23,6 +24,13 @@ for (const [voiceId, manifest] of Object.entries(FLITE_VOICES)) {
   const manifestPath = join(outputDirectory, `${voiceId}.json`);
   if (existsSync(manifestPath)) continue;
   const { readFile } = await runFlite(program, ['-voice', voiceId, '-voicedump', 'voice']);
-  writeFileSync(join(outputDirectory, `${voiceId}.voice`), readFile('voice'));
+  const voice = readFile('voice');
+  const sample = await synthesizeSpeech(
+    program,
+    voice,
+    `Hello, I'm ${manifest.name}. I can read your books and articles aloud.`,
+  );
+  writeFileSync(join(outputDirectory, `${voiceId}.voice`), voice);
+  writeFileSync(join(outputDirectory, `${voiceId}.wav`), sample.audio);
   writeFileSync(manifestPath, JSON.stringify({ ...manifest, engine: 'flite', licence: LICENCE }, null, 2));
 }

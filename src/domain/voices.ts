@@ -10,7 +10,7 @@ export const VOICE_ENGINES = {
 
 export type VoiceEngineName = keyof typeof VOICE_ENGINES;
 
-/** The id and the hash become parts of file names. */
+/** The id becomes part of a URL, and the hash a file name. */
 export const voiceSchema = z.object({
   id: z.string().regex(/^[\w-]+$/),
   name: z.string(),
@@ -18,6 +18,8 @@ export const voiceSchema = z.object({
   language: z.string(),
   engine: z.enum(Object.keys(VOICE_ENGINES) as VoiceEngineName[]),
   licence: z.string(),
+  /** The server has a recording of the voice, for a preview before the download. */
+  hasSample: z.boolean(),
   sizeBytes: z.int().positive(),
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
 });
@@ -29,8 +31,11 @@ export function selectSupportedVoices(entries: readonly unknown[]): Voice[] {
   return entries.flatMap((entry) => voiceSchema.safeParse(entry).data ?? []);
 }
 
-/** The stored voices, which need no network, and then the rest of the catalogue; ordered by name. */
-export function mergeVoices(storedVoices: readonly Voice[], catalog: readonly Voice[]): Voice[] {
-  const others = catalog.filter(({ id }) => !storedVoices.some((stored) => stored.id === id));
-  return [...storedVoices, ...others].sort((first, second) => first.name.localeCompare(second.name));
+/**
+ * Lists each voice once, by name. A ready voice is described by its stored entry, which matches its file. An
+ * unfinished one takes the catalogue's entry when there is one, because the server's file may have changed.
+ */
+export function mergeVoices(stored: readonly Voice[], catalog: readonly Voice[], ready: readonly Voice[]): Voice[] {
+  const voicesById = new Map([...stored, ...catalog, ...ready].map((voice) => [voice.id, voice]));
+  return [...voicesById.values()].sort((first, second) => first.name.localeCompare(second.name));
 }

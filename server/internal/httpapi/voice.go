@@ -13,7 +13,8 @@ import (
 	"pagelark/server/internal/voice"
 )
 
-var voiceDownloadRule = ratelimit.Rule{Name: "voice download", Limit: 200, Window: time.Hour}
+// voiceDownloadRule counts ranges: the app fetches a file in about 25.
+var voiceDownloadRule = ratelimit.Rule{Name: "voice download", Limit: 1000, Window: time.Hour}
 
 // ListVoices implements GET /voices.
 func (h *Handlers) ListVoices(context.Context, ListVoicesRequestObject) (ListVoicesResponseObject, error) {
@@ -26,6 +27,7 @@ func (h *Handlers) ListVoices(context.Context, ListVoicesRequestObject) (ListVoi
 			Language:    entry.Language,
 			Engine:      entry.Engine,
 			Licence:     entry.Licence,
+			HasSample:   entry.Sample != nil,
 			SizeBytes:   entry.File.SizeBytes,
 			Sha256:      entry.File.SHA256,
 		}
@@ -35,11 +37,23 @@ func (h *Handlers) ListVoices(context.Context, ListVoicesRequestObject) (ListVoi
 
 // DownloadVoice implements GET /voices/{voiceId}/file.
 func (h *Handlers) DownloadVoice(ctx context.Context, request DownloadVoiceRequestObject) (DownloadVoiceResponseObject, error) {
-	file, err := h.Voices.FindVoiceFile(request.VoiceID)
+	entry, err := h.Voices.FindVoice(request.VoiceID)
 	if err != nil {
 		return nil, err
 	}
-	return h.authorizeVoiceDownload(ctx, file)
+	return h.authorizeVoiceDownload(ctx, entry.File)
+}
+
+// GetVoiceSample implements GET /voices/{voiceId}/sample.
+func (h *Handlers) GetVoiceSample(ctx context.Context, request GetVoiceSampleRequestObject) (GetVoiceSampleResponseObject, error) {
+	entry, err := h.Voices.FindVoice(request.VoiceID)
+	if err != nil {
+		return nil, err
+	}
+	if entry.Sample == nil {
+		return nil, apperr.New(apperr.NotFound, "voice %q has no sample", entry.ID)
+	}
+	return &voiceFileResponse{request: getHTTPRequest(ctx), file: *entry.Sample, contentType: "audio/wav"}, nil
 }
 
 // DownloadVoiceEngine implements GET /voice-engines/{engine}/file.
@@ -63,13 +77,14 @@ func (h *Handlers) authorizeVoiceDownload(ctx context.Context, file voice.File) 
 	if err := h.Limiter.CountRequest(ctx, voiceDownloadRule, userID.String()); err != nil {
 		return nil, err
 	}
-	return &voiceFileResponse{request: getHTTPRequest(ctx), file: file}, nil
+	return &voiceFileResponse{request: getHTTPRequest(ctx), file: file, contentType: "application/octet-stream"}, nil
 }
 
-// voiceFileResponse serves a file with ranges. Its ETag lets a phone resume a download with If-Range.
+// voiceFileResponse serves a file with ranges.
 type voiceFileResponse struct {
-	request *http.Request
-	file    voice.File
+	request     *http.Request
+	file        voice.File
+	contentType string
 }
 
 func (response *voiceFileResponse) VisitDownloadVoiceResponse(w http.ResponseWriter) error {
@@ -78,12 +93,16 @@ func (response *voiceFileResponse) VisitDownloadVoiceResponse(w http.ResponseWri
 		return fmt.Errorf("open voice file: %w", err)
 	}
 	defer content.Close()
-	w.Header().Set("Content-Type", "application/octet-stream")
+	w.Header().Set("Content-Type", response.contentType)
 	w.Header().Set("ETag", `"`+response.file.SHA256+`"`)
 	http.ServeContent(w, response.request, "", time.Time{}, content)
 	return nil
 }
 
 func (response *voiceFileResponse) VisitDownloadVoiceEngineResponse(w http.ResponseWriter) error {
+	return response.VisitDownloadVoiceResponse(w)
+}
+
+func (response *voiceFileResponse) VisitGetVoiceSampleResponse(w http.ResponseWriter) error {
 	return response.VisitDownloadVoiceResponse(w)
 }

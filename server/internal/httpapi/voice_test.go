@@ -22,6 +22,7 @@ func startVoiceServer(t *testing.T) *apitest.Server {
 	require.NoError(t, os.CopyFS(directory, fstest.MapFS{
 		"slt.json":           {Data: []byte(`{"name": "Clara", "language": "en-US", "engine": "flite", "licence": "BSD"}`)},
 		"slt.voice":          {Data: []byte("0123456789")},
+		"slt.wav":            {Data: []byte("sample")},
 		"engines/flite.wasm": {Data: []byte("engine")},
 	}))
 	return apitest.StartServer(t, func(config *app.Config, _ *app.Dependencies) { config.Voice.Directory = directory })
@@ -37,10 +38,17 @@ func TestVoiceCatalogIsPublic(t *testing.T) {
 	response := startVoiceServer(t).NewClient("").Send(http.MethodGet, "/voices", nil)
 
 	expected := []httpapi.Voice{{
-		ID: "slt", Name: "Clara", Language: "en-US", Engine: "flite", Licence: "BSD", SizeBytes: 10,
+		ID: "slt", Name: "Clara", Language: "en-US", Engine: "flite", Licence: "BSD", SizeBytes: 10, HasSample: true,
 		Sha256: "84d89877f0d4041efb6bf91a16f0248f2fd573e6af05c19f96bedb9f882f7882",
 	}}
 	require.Equal(t, expected, apitest.Decode[httpapi.VoiceCatalog](t, response).Voices)
+}
+
+func TestVoiceSampleIsPublicAudio(t *testing.T) {
+	response := startVoiceServer(t).NewClient("").Send(http.MethodGet, "/voices/slt/sample", nil)
+
+	require.Equal(t, "audio/wav", response.Header.Get("Content-Type"))
+	require.Equal(t, "sample", string(response.Body))
 }
 
 func TestVoiceCatalogIsEmptyWithoutDirectory(t *testing.T) {

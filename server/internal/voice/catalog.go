@@ -24,7 +24,8 @@ var identifierPattern = regexp.MustCompile(`^[a-z0-9][a-z0-9_-]{0,63}$`)
 
 // Config holds the catalogue's settings.
 type Config struct {
-	// Directory holds ID.json and ID.voice for each voice, and engines/ENGINE.wasm. Without it the catalogue is empty.
+	// Directory holds ID.json, ID.voice and optionally ID.wav for each voice, and engines/ENGINE.wasm. Without it the
+	// catalogue is empty.
 	Directory string `env:"VOICE_DIRECTORY"`
 }
 
@@ -49,6 +50,8 @@ type Voice struct {
 	Manifest
 	ID   string
 	File File
+	// Sample is a WAV recording of the voice, or nil.
+	Sample *File
 }
 
 // Catalog is immutable after LoadCatalog.
@@ -80,14 +83,14 @@ func LoadCatalog(config Config) (*Catalog, error) {
 	return catalog, nil
 }
 
-// FindVoiceFile returns the file of the voice with voiceID.
-func (c *Catalog) FindVoiceFile(voiceID string) (File, error) {
+// FindVoice returns the voice with voiceID.
+func (c *Catalog) FindVoice(voiceID string) (Voice, error) {
 	for _, voice := range c.Voices {
 		if voice.ID == voiceID {
-			return voice.File, nil
+			return voice, nil
 		}
 	}
-	return File{}, apperr.New(apperr.NotFound, "no voice has the id %q", voiceID)
+	return Voice{}, apperr.New(apperr.NotFound, "no voice has the id %q", voiceID)
 }
 
 // FindEngineFile returns the file of an engine that a listed voice uses.
@@ -116,7 +119,13 @@ func (c *Catalog) addVoice(directory, voiceID string) error {
 			return err
 		}
 	}
-	c.Voices = append(c.Voices, Voice{Manifest: manifest, ID: voiceID, File: file})
+	voice := Voice{Manifest: manifest, ID: voiceID, File: file}
+	if sample, err := hashFile(filepath.Join(directory, voiceID+".wav")); err == nil {
+		voice.Sample = &sample
+	} else if !errors.Is(err, os.ErrNotExist) {
+		return err
+	}
+	c.Voices = append(c.Voices, voice)
 	return nil
 }
 

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { VOICE_ENGINES, voiceSchema, type Voice, type VoiceEngineName } from '../../domain/voices';
+import { getServices } from '../../services/Services';
 import { createTable } from '../storage/createTable';
 
-export const ENGINE_DIRECTORY = 'voices/engines';
+/** A file in it is named by its hash once that is verified, and has a suffix until then. */
+const VOICE_DIRECTORY = 'voices';
 
 const storedVoiceSchema = voiceSchema.extend({
   /** The hash of the engine that was verified with this voice, or null until both are downloaded. */
@@ -19,15 +21,20 @@ export function isVoiceReady({ engine, engineSha256 }: StoredVoice): boolean {
   return engineSha256 === VOICE_ENGINES[engine].sha256;
 }
 
-export function getVoiceDirectory(voiceId: string): string {
-  return `voices/files/${voiceId}`;
-}
-
-/** A file has this name only after its hash is verified. */
-export function getVoicePath({ id, sha256 }: Voice): string {
-  return `${getVoiceDirectory(id)}/${sha256}`;
+export function getVoicePath({ sha256 }: Voice): string {
+  return `${VOICE_DIRECTORY}/${sha256}`;
 }
 
 export function getEnginePath(engine: VoiceEngineName): string {
-  return `${ENGINE_DIRECTORY}/${VOICE_ENGINES[engine].sha256}`;
+  return `${VOICE_DIRECTORY}/${VOICE_ENGINES[engine].sha256}`;
+}
+
+/** Removes every file, whole or partial, that no stored voice needs. */
+export async function removeUnusedVoiceFiles(): Promise<void> {
+  const { files } = getServices();
+  for (const name of await files.listNames(VOICE_DIRECTORY)) {
+    const path = `${VOICE_DIRECTORY}/${name}`;
+    const usedPaths = storedVoices.getAll().flatMap((voice) => [getVoicePath(voice), getEnginePath(voice.engine)]);
+    if (!usedPaths.some((usedPath) => path.startsWith(usedPath))) await files.removePath(path);
+  }
 }

@@ -5,7 +5,7 @@ import { VOICE_ENGINES, selectSupportedVoices, type Voice } from '../../domain/v
 import { ApiError, sendRequest } from '../../services/api/client';
 import { getServices } from '../../services/Services';
 import { downloadFile, type Download } from '../transfers';
-import { ENGINE_DIRECTORY, getEnginePath, getVoiceDirectory, getVoicePath, storedVoices } from './storedVoices';
+import { getEnginePath, getVoicePath, removeUnusedVoiceFiles, storedVoices } from './storedVoices';
 
 export type VoiceDownload =
   | { state: 'waiting' }
@@ -64,6 +64,7 @@ async function downloadVerifiedFile({ sha256, path, ...download }: VerifiedDownl
 
 async function installVoice(voice: Voice, signal: AbortSignal): Promise<void> {
   if (signal.aborted) return;
+  await removeUnusedVoiceFiles();
   const missingFiles = await listMissingFiles(voice);
   const totalBytes = missingFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   let completedBytes = 0;
@@ -116,20 +117,9 @@ export function pauseVoiceDownload(voiceId: string): void {
   setDownload(voiceId, undefined);
 }
 
-async function removeUnusedFiles(voiceId: string): Promise<void> {
-  const { files } = getServices();
-  // The user may have started this voice again while the removal waited for its turn.
-  if (!storedVoices.get(voiceId)) await files.removePath(getVoiceDirectory(voiceId));
-  for (const name of await files.listNames(ENGINE_DIRECTORY)) {
-    const path = `${ENGINE_DIRECTORY}/${name}`;
-    if (!storedVoices.getAll().some(({ engine }) => path.startsWith(getEnginePath(engine))))
-      await files.removePath(path);
-  }
-}
-
 /** Cancels a download or deletes a voice. The engine goes with its last voice. */
 export async function deleteVoice(voiceId: string): Promise<void> {
   pauseVoiceDownload(voiceId);
   await storedVoices.removeRows([voiceId]);
-  await runInTurn(() => removeUnusedFiles(voiceId));
+  await runInTurn(removeUnusedVoiceFiles);
 }
