@@ -546,6 +546,29 @@ paths:
                 format: binary
         default:
           $ref: '#/components/responses/Error'
+  /voices/{voiceId}/sample:
+    get:
+      operationId: getVoiceSample
+      summary: Serves a short recording of a voice.
+      security: []
+      x-timeout-seconds: 60
+      parameters:
+        - name: voiceId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 64
+      responses:
+        '200':
+          description: The recording. A request with a `Range` header gets that range, with status 206.
+          content:
+            audio/wav:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: '#/components/responses/Error'
   /voice-engines/{engine}/file:
     get:
       operationId: downloadVoiceEngine
@@ -922,7 +945,7 @@ components:
             $ref: '#/components/schemas/Voice'
     Voice:
       type: object
-      required: [id, name, description, language, engine, licence, sizeBytes, sha256]
+      required: [id, name, description, language, engine, licence, hasSample, sizeBytes, sha256]
       properties:
         id:
           type: string
@@ -938,6 +961,8 @@ components:
           description: The engine that speaks this voice. The app lists only the voices of engines that it knows.
         licence:
           type: string
+        hasSample:
+          type: boolean
         sizeBytes:
           type: integer
           format: int64

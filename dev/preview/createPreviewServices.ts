@@ -1,6 +1,5 @@
 import { systemClock } from '../../src/services/clock';
 import type { Services } from '../../src/services/Services';
-import { systemClipPlayer } from '../../src/services/systemClipPlayer';
 import { systemPicker } from '../../src/services/systemPicker';
 import { createFakeServices } from '../createFakeServices';
 import { getDevApiUrl } from '../devApiUrl';
@@ -19,7 +18,6 @@ export function createPreviewServices(): Services {
     ...createFakeServices(),
     // Browser tests start their own server and pass its address in the query.
     apiUrl: new URLSearchParams(location.search).get('api') ?? getDevApiUrl(location.hostname),
-    clipPlayer: systemClipPlayer,
     audio: previewAudio,
     clock: systemClock,
     EngineView: EngineFrame,

@@ -3,5 +3,6 @@ import './allowanceControls';
 import './appControls';
 import { createPreviewServices } from './createPreviewServices';
 import './playbackControls';
+import './voiceControls';
 
 registerApp(createPreviewServices());

@@ -10,8 +10,10 @@ import { AccountScreen } from '../features/account/AccountScreen';
 import { ResetPasswordScreen } from '../features/account/ResetPasswordScreen';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { PremiumScreen } from '../features/premium/PremiumScreen';
 import { SpeedReaderScreen } from '../features/speed-reader/SpeedReaderScreen';
 import { ReaderScreen } from '../features/reader/ReaderScreen';
+import { VoicesScreen } from '../features/voices/VoicesScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
 import { Tabs } from './Tabs';
@@ -39,6 +41,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Premium" component={PremiumScreen} />
+      <Stack.Screen name="Voices" component={VoicesScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licences" component={LicencesScreen} />

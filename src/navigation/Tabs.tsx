@@ -5,6 +5,7 @@ import { AccountCard } from '../features/account/AccountCard';
 import { CompanionSection } from '../features/companion/CompanionSection';
 import { openAddSheet } from '../features/library/AddSheet';
 import { LibraryScreen } from '../features/library/LibraryScreen';
+import { PremiumSection } from '../features/premium/PremiumSection';
 import { AllowancesCard } from '../features/rewards/AllowancesCard';
 import { BannerAd } from '../features/rewards/BannerAd';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -27,6 +28,7 @@ function SettingsTab(): ReactElement {
   return (
     <SettingsScreen account={<AccountCard />}>
       <CompanionSection />
+      <PremiumSection />
       <AllowancesCard />
     </SettingsScreen>
   );

@@ -2,7 +2,6 @@ import type { ComponentType } from 'react';
 import type { SpeechService } from '../domain/playback/speech';
 import type { AdService } from './ads';
 import type { AudioService } from './audio';
-import type { ClipPlayer } from './clipPlayer';
 import type { Clock } from './clock';
 import type { EngineViewProps } from './engineHost';
 import type { FileService } from './files';
@@ -11,6 +10,7 @@ import type { PdfPageViewProps } from './pdfPageView';
 import type { PickerService } from './picker';
 import type { ShareSheetService } from './shareSheet';
 import type { PushService } from './push';
+import type { StoreClient } from './storeClient';
 import type { TokenStore } from './tokens';
 import type { FileUploader } from './uploads';
 
@@ -19,7 +19,6 @@ export interface Services {
   ads: AdService;
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
-  clipPlayer: ClipPlayer;
   audio: AudioService;
   clock: Clock;
   EngineView: ComponentType<EngineViewProps>;
@@ -30,6 +29,8 @@ export interface Services {
   PdfPageView: ComponentType<PdfPageViewProps>;
   shareSheet: ShareSheetService;
   push: PushService;
+  /** Null in a build without the billing module. */
+  storeClient: StoreClient | null;
   tokens: TokenStore;
   uploader: FileUploader;
 }

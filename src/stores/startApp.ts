@@ -1,5 +1,6 @@
 import { TEMPORARY_DIRECTORY } from '../services/files';
 import { getServices } from '../services/Services';
+import { startPurchaseCompletion } from './billing';
 import { finishInterruptedDeletions } from './deleteDocument';
 import { ensureDeviceId } from './device';
 import { startExtractionQueue } from './pdfExtraction/extractionQueue';
@@ -18,6 +19,11 @@ export async function loadApp(): Promise<void> {
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startBackgroundWork(): () => void {
   finishInterruptedDeletions().catch(reportError);
-  const stopFunctions: (() => void)[] = [startAllowanceUpdates(), startExtractionQueue(), startSync()];
+  const stopFunctions: (() => void)[] = [
+    startAllowanceUpdates(),
+    startExtractionQueue(),
+    startPurchaseCompletion(),
+    startSync(),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }

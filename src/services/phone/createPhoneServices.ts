@@ -2,7 +2,6 @@ import { firstPartyAds } from '../ads';
 import { systemClock } from '../clock';
 import { createSocketPush } from '../push';
 import type { Services } from '../Services';
-import { systemClipPlayer } from '../systemClipPlayer';
 import { systemPicker } from '../systemPicker';
 import { phoneAudio } from './audio';
 import { EngineWebView } from './EngineWebView';
@@ -11,6 +10,7 @@ import { createPhoneIncomingShares } from './incomingShares';
 import { createDeviceSpeech } from './speech';
 import { NativePdfPage } from './NativePdfPage';
 import { phoneShareSheet } from './shareSheet';
+import { phoneStoreClient } from './storeClient';
 import { secureTokenStore } from './tokens';
 import { phoneUploader } from './uploads';
 
@@ -18,7 +18,6 @@ export function createPhoneServices(apiUrl: string): Services {
   return {
     ads: firstPartyAds,
     apiUrl,
-    clipPlayer: systemClipPlayer,
     audio: phoneAudio,
     clock: systemClock,
     EngineView: EngineWebView,
@@ -29,6 +28,7 @@ export function createPhoneServices(apiUrl: string): Services {
     PdfPageView: NativePdfPage,
     shareSheet: phoneShareSheet,
     push: createSocketPush(),
+    storeClient: phoneStoreClient,
     tokens: secureTokenStore,
     uploader: phoneUploader,
   };

@@ -7,12 +7,18 @@ import type { SpeechService, SpeechVoice } from '../../domain/playback/speech';
 import { chooseDefaultVoice, getBaseLanguage } from '../../domain/playback/voices';
 import { getServices } from '../../services/Services';
 import { createTable } from '../storage/createTable';
+import { withOfflineVoices } from '../voices/offlineSpeech';
 
 /** The voice that the user chose for each language. The id is the language's ISO 639-1 code. */
 export const voiceChoices = createTable('voiceChoice', z.object({ id: z.string(), voiceId: z.string() }));
 
+const speechByDevice = new WeakMap<SpeechService, SpeechService>();
+
+/** The device's voices and the downloaded ones. */
 export function getSpeech(): SpeechService {
-  return getServices().speech;
+  const device = getServices().speech;
+  if (!speechByDevice.has(device)) speechByDevice.set(device, withOfflineVoices(device));
+  return speechByDevice.get(device)!;
 }
 
 export function getDeviceLocale(): { language: string; region: string | null } {
