@@ -137,6 +137,23 @@ it('counts the message as soon as it is sent', async () => {
   await act(() => clearChat(documentId));
 });
 
+it('sends one message for a double tap', async () => {
+  await openChat([replyWith(), replyWith()]);
+  fireEvent.changeText(screen.getByLabelText('Ask a question'), 'What does the fleet land?');
+  const button = screen.getByRole('button', { name: 'Send' });
+  await act(async () => [button, button].forEach((target) => fireEvent.press(target)));
+  await screen.findByText('Herring.');
+  expect(screen.getAllByText('What does the fleet land?')).toHaveLength(1);
+});
+
+it('gives up after 30 seconds, and restores the count', async () => {
+  await openChat([stallUntilAborted]);
+  await askQuestion();
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(screen.getByText('The answer took too long. Retrying won’t cost extra.')).toBeTruthy();
+  expect(screen.getByText('1 left today')).toBeTruthy();
+});
+
 it('repeats the same request on a retry after a restart', async () => {
   await openChat([failOffline]);
   await askQuestion();

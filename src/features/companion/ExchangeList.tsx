@@ -30,16 +30,17 @@ export function ExchangeList({ chat, hasSelection }: { chat: Chat; hasSelection:
   const { exchanges } = chat;
   const [visibleCount, setVisibleCount] = useState(EXCHANGES_PER_PAGE);
   const scrollRef = useRef<ScrollView>(null);
-  const latestHeight = useRef(0);
+  const revealedLayout = useRef('');
   const latest = exchanges.at(-1);
   const hasOfflineFailure = useRequests(({ failures }) => !!latest && failures[latest.request.id] === OFFLINE_MESSAGE);
   const isOffline = useNetworkState().isConnected === false;
 
   /** Shows the start of the latest exchange when it appears or grows, so that a long answer is read from its top. */
   function revealLatest({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height !== latestHeight.current)
-      scrollRef.current?.scrollTo({ y: layout.y - SPACING.sm, animated: false });
-    latestHeight.current = layout.height;
+    const layoutKey = `${latest?.request.id}:${Math.round(layout.height)}`;
+    if (layoutKey === revealedLayout.current) return;
+    revealedLayout.current = layoutKey;
+    scrollRef.current?.scrollTo({ y: layout.y - SPACING.sm, animated: false });
   }
 
   return (

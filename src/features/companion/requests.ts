@@ -1,30 +1,16 @@
 import { create } from 'zustand';
-import { anchorRange, readPreview, resolveRange, verifyQuotations } from '../../domain/companion/excerpts';
 import type { ChatKind, UserMessage } from '../../domain/companion/messages';
-import {
-  describePassage,
-  readPassage,
-  readPassageAround,
-  readSelectedPassage,
-  type Passage,
-} from '../../domain/companion/passage';
-import type { WordRange } from '../../domain/readingText/format';
 import type { ReadingText } from '../../domain/readingText/ReadingText';
-import type { ApiSchemas } from '../../services/api/client';
 import { createId } from '../../services/ids';
-import { getServices } from '../../services/Services';
 import { getAllowance, refreshAllowances } from '../../stores/allowances';
 import { chatMessages } from '../../stores/chat';
 import { aiConsent, closeCompanion, getConsentStatus, useCompanionSheet } from '../../stores/companion';
 import { openLimitSheet } from '../../stores/limitSheet';
-import { findReadingPosition } from '../../stores/progress';
-import { callApi } from '../../stores/session';
+import { reportError } from '../../stores/toasts';
 import { describeFailure, hasErrorCode } from './failures';
+import { storeAnswer, storeMessage, type Prompt } from './messages';
 
-/** The server gives up, and refunds, at 25 seconds. */
-const REQUEST_TIMEOUT_MS = 30_000;
-
-export const ALLOWANCE_KINDS = { question: 'aiMessages', summary: 'aiSummaries' } as const;
+const ALLOWANCE_KINDS = { question: 'aiMessages', summary: 'aiSummaries' } as const;
 
 interface PendingRequest {
   messageId: string;
@@ -51,103 +37,16 @@ export function showLimit(kind: ChatKind, onGranted?: () => void): void {
   openLimitSheet(ALLOWANCE_KINDS[kind], onGranted, closeCompanion);
 }
 
-export async function choosePassage(
-  documentId: string,
-  text: ReadingText,
-  selection: WordRange | null,
-): Promise<Passage> {
-  if (selection) return readSelectedPassage(text, selection);
-  return readPassageAround(text, await findReadingPosition(documentId, text));
-}
-
-export interface Prompt {
-  kind: ChatKind;
-  /** Empty for a summary. */
-  question: string;
-  selection: WordRange | null;
-}
-
-/** Adds the user's message to the chat. `sendMessage` then sends it. */
-export async function storeMessage(documentId: string, text: ReadingText, prompt: Prompt): Promise<UserMessage> {
-  const { range } = await choosePassage(documentId, text, prompt.selection);
-  // The chat is ordered by this time, so it must rise even when the device's clock is set back.
-  const latestTime = chatMessages.getGroup(documentId).reduce((time, other) => Math.max(time, other.createdAt), 0);
-  const message: UserMessage = {
-    id: createId(),
-    documentId,
-    role: 'user',
-    kind: prompt.kind,
-    text: prompt.question,
-    createdAt: Math.max(getServices().clock.getTime(), latestTime + 1),
-    requestId: createId(),
-    passageRange: await anchorRange(text, range),
-    passageLabel: await describePassage(text, range, prompt.selection),
-    selectionPreview: prompt.selection && (await readPreview(text, range)),
-  };
-  await chatMessages.putRows([message]);
-  return message;
-}
-
-async function fetchAnswer(
-  message: UserMessage,
-  passage: Passage,
-  signal: AbortSignal,
-): Promise<ApiSchemas['CompanionAnswer']> {
-  const { documentId, kind, text } = message;
-  const postRequest = (requestId: string): Promise<ApiSchemas['CompanionAnswer']> => {
-    const body = { requestId, documentId, kind, passage: passage.text, ...(kind === 'question' && { question: text }) };
-    return callApi((api) => api.POST('/ai', { body }), { timeoutMs: REQUEST_TIMEOUT_MS, signal });
-  };
-  try {
-    return await postRequest(message.requestId);
-  } catch (error) {
-    if (signal.aborted || !hasErrorCode(error, 'conflict')) throw error;
-    // Only the server knows which attempts reached it, so an id is replaced when it says that the id is spent.
-    const requestId = createId();
-    await chatMessages.putRows([{ ...message, requestId }]);
-    return postRequest(requestId);
-  }
-}
-
-async function storeAnswer(message: UserMessage, text: ReadingText, signal: AbortSignal): Promise<void> {
-  const passage = await readPassage(text, await resolveRange(text, message.passageRange));
-  const answer = await fetchAnswer(message, passage, signal);
-  const quotations = await verifyQuotations(text, passage, answer.quotations);
-  if (signal.aborted) return;
-  if (answer.source === 'extracted' && quotations.length === 0) {
-    throw new Error(`no quotation in the answer to requestId ${message.requestId} is in the passage`);
-  }
-  await chatMessages.putRows([
-    {
-      id: createId(),
-      documentId: message.documentId,
-      role: 'assistant',
-      kind: message.kind,
-      text: answer.source === 'extracted' ? '' : answer.text,
-      createdAt: getServices().clock.getTime(),
-      userMessageId: message.id,
-      source: answer.source,
-      quotations,
-      isTruncated: answer.isTruncated,
-    },
-  ]);
-}
-
-/**
- * Sends a stored message, or retries it, and records the answer or the failure. It leaves the allowance to the server,
- * which does not charge a retry whose answer was lost. Clearing the chat or withdrawing consent cancels the request.
- */
-export async function sendMessage(message: UserMessage, text: ReadingText): Promise<void> {
+/** Records the answer or the failure. Clearing the chat or withdrawing consent cancels the request. */
+async function sendMessage(message: UserMessage, text: ReadingText): Promise<void> {
   const { id, documentId, kind } = message;
   const isPermitted = (): boolean => getConsentStatus() === 'accepted' && chatMessages.get(id) !== undefined;
-  if (!isPermitted() || useRequests.getState().pending[documentId]) return;
+  if (!isPermitted()) return;
   const controller = new AbortController();
   const stopFunctions = [aiConsent, chatMessages].map((store) =>
     store.subscribe(() => isPermitted() || controller.abort()),
   );
-  const remainingMessageCount = Math.max(0, getAllowance('aiMessages').remaining - (kind === 'question' ? 1 : 0));
   setFailure(id, undefined);
-  setPending(documentId, { messageId: id, remainingMessageCount });
   try {
     await storeAnswer(message, text, controller.signal);
     await refreshAllowances();
@@ -160,6 +59,38 @@ export async function sendMessage(message: UserMessage, text: ReadingText): Prom
     }
   } finally {
     stopFunctions.forEach((stop) => stop());
-    setPending(documentId, undefined);
   }
+}
+
+/** Runs `request` as the document's pending request, unless it already has one. */
+async function runRequest(
+  { id, documentId, kind }: Pick<UserMessage, 'id' | 'documentId' | 'kind'>,
+  request: () => Promise<void>,
+): Promise<void> {
+  if (useRequests.getState().pending[documentId]) return;
+  const remainingMessageCount = Math.max(0, getAllowance('aiMessages').remaining - (kind === 'question' ? 1 : 0));
+  setPending(documentId, { messageId: id, remainingMessageCount });
+  await request().catch(reportError);
+  setPending(documentId, undefined);
+}
+
+/** Adds a message to the chat, calls `onStored`, and sends it. With no allowance left, it opens the Limit sheet. */
+export function submitPrompt(documentId: string, text: ReadingText, prompt: Prompt, onStored?: () => void): void {
+  const { kind } = prompt;
+  if (getAllowance(ALLOWANCE_KINDS[kind]).remaining === 0) {
+    // A question waits in the input after a reward, where the user can still change it.
+    showLimit(kind, kind === 'summary' ? () => submitPrompt(documentId, text, prompt, onStored) : undefined);
+    return;
+  }
+  const id = createId();
+  void runRequest({ id, documentId, kind }, async () => {
+    const message = await storeMessage(id, documentId, text, prompt);
+    onStored?.();
+    await sendMessage(message, text);
+  });
+}
+
+/** Leaves the allowance to the server, which does not charge again for an answer that was lost on its way. */
+export function retryMessage(message: UserMessage, text: ReadingText): void {
+  void runRequest(message, () => sendMessage(message, text));
 }

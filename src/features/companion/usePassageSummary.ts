@@ -4,7 +4,7 @@ import { describePassage } from '../../domain/companion/passage';
 import type { WordRange } from '../../domain/readingText/format';
 import type { ReadingText } from '../../domain/readingText/ReadingText';
 import { progressRecords } from '../../stores/progress';
-import { choosePassage } from './requests';
+import { choosePassage } from './messages';
 
 interface PassageSummary {
   label: string;
