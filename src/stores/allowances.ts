@@ -26,6 +26,10 @@ export function getServerUsage(): ServerUsage {
   return advanceServerUsage(storedServerUsage.get(), getTimeUsage().date, getServices().clock.getTime());
 }
 
+export function getAdFreeMinutes(): number {
+  return Math.max(0, Math.ceil((getServerUsage().adFreeUntil - getServices().clock.getTime()) / 60_000));
+}
+
 function countUsed(kind: AllowanceKind, tier: Tier, serverUsage: ServerUsage): number {
   switch (kind) {
     case 'speedSeconds':

@@ -7,6 +7,7 @@ import { refreshAllowances, startAllowanceWrite } from './allowances';
 import { startTimeUpdates, subscribeToTime } from './currentTime';
 import { isEntitlementStale } from './entitlement';
 import { getStreak, startStreakUpdates } from './goals';
+import { pauseListening } from './listening';
 import { callApi } from './session';
 import { createTable } from './storage/createTable';
 import { reportError } from './toasts';
@@ -69,13 +70,14 @@ export async function earnReward(kind: RewardKind, isStillRequested: () => boole
   }
   if (!isStillRequested()) return { status: 'closed' };
   const streak = getStreak().current;
+  pauseListening();
   const outcome = await getServices().ads.showRewarded({
     creative: offer.creative,
     durationSeconds: offer.durationSeconds,
   });
   if (outcome === 'closed') return { status: 'closed' };
   const reward = { id: offer.token, kind, streak };
-  await earnedRewards.putRows([reward]);
+  await earnedRewards.putRows([reward]).catch(reportError);
   return redeemReward(reward);
 }
 

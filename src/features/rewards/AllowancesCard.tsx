@@ -4,10 +4,9 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import type { Allowance, AllowanceKind } from '../../domain/allowances/limits';
 import { formatCountdown, formatMinutes } from '../../domain/formatting';
-import { useAllowance, useAllowanceValue } from '../../stores/allowances';
+import { getAdFreeMinutes, useAllowance, useAllowanceValue } from '../../stores/allowances';
 import { useIsPremium } from '../../stores/entitlement';
 import { openLimitSheet } from '../../stores/limitSheet';
-import { getAdFreeMinutes } from './adVisibility';
 import { ALLOWANCE_LABELS } from './limitTexts';
 
 const LISTED_KINDS: AllowanceKind[] = [
@@ -52,9 +51,7 @@ export function AllowancesCard(): ReactElement {
         {!isPremium && <AdFreeRow />}
       </RowCard>
       <Text variant="caption" tone="textSecondary">
-        {isPremium
-          ? 'Daily allowances renew at midnight.'
-          : 'Time and AI allowances renew at midnight. Tap one to earn more.'}
+        {isPremium ? 'Daily allowances renew at midnight.' : 'Time and AI renew at midnight. Tap one to earn more.'}
       </Text>
     </Section>
   );

@@ -1,42 +1,23 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { AdCreative } from '../../services/ads';
-import { sendRequest } from '../../services/api/client';
 import { openLimitSheet } from '../../stores/limitSheet';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
 import { AdArtwork, openAdTarget } from './AdArtwork';
-import { dismissBanner, useIsBannerAllowed } from './adVisibility';
+import { dismissBanner, useBannerCreative } from './banner';
 import { ReportAdSheet } from './ReportAdSheet';
 
-const ROTATION_INTERVAL_MS = 5 * 60_000;
-
-async function fetchBannerAd(): Promise<AdCreative> {
-  return (await sendRequest((api) => api.GET('/ads/banner'), null)).data;
-}
-
-/** The banner card of Library and Stats. It draws nothing when no ad may be shown, or none has loaded. */
-export function BannerAd({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+function BannerCard({ creative }: { creative: AdCreative }): ReactElement {
   const { colors } = useTheme();
-  const isAllowed = useIsBannerAllowed();
-  const [reportedCreative, setReportedCreative] = useState<AdCreative | null>(null);
-  const { data: creative } = useQuery({
-    queryKey: ['bannerAd'],
-    queryFn: fetchBannerAd,
-    enabled: isAllowed,
-    staleTime: ROTATION_INTERVAL_MS,
-    refetchInterval: ROTATION_INTERVAL_MS,
-  });
-  if (!isAllowed || !creative) return null;
-
+  const [isReporting, setIsReporting] = useState(false);
   return (
-    <Card role="group" aria-label="Ad" style={[styles.card, style]}>
+    <Card role="group" aria-label="Ad" style={styles.card}>
       <View style={styles.header}>
         <Badge label="Ad" tone={{ foreground: colors.textSecondary, background: colors.muted }} />
         <Text variant="caption" tone="textSecondary" numberOfLines={1} style={styles.advertiser}>
@@ -48,35 +29,43 @@ export function BannerAd({ style }: { style?: StyleProp<ViewStyle> }): ReactElem
           label="Report this ad"
           size={17}
           color={colors.textSecondary}
-          onPress={() => setReportedCreative(creative)}
+          onPress={() => setIsReporting(true)}
         />
         <IconButton icon="close" label="Close ad" size={20} color={colors.textSecondary} onPress={dismissBanner} />
       </View>
       <Touchable
         role="link"
-        aria-label={`${creative.headline}. ${creative.body} ${creative.action}`}
+        aria-label={`${creative.headline}. ${creative.action}`}
         feedback="dim"
         onPress={() => openAdTarget(creative)}
         style={styles.content}
       >
-        <AdArtwork creative={creative} size={56} />
+        <AdArtwork creative={creative} size={44} />
         <View style={styles.texts}>
           <Text variant="row">{creative.headline}</Text>
-          <Text variant="detail" tone="textSecondary">
-            {creative.body}{' '}
-            <Text variant="control" tone="accent">
-              {creative.action}
-            </Text>
+          <Text variant="control" tone="accent">
+            {creative.action}
           </Text>
         </View>
       </Touchable>
-      <ReportAdSheet creative={reportedCreative} onClose={() => setReportedCreative(null)} onSent={dismissBanner} />
+      <ReportAdSheet
+        creative={creative}
+        isOpen={isReporting}
+        onClose={() => setIsReporting(false)}
+        onSent={dismissBanner}
+      />
     </Card>
   );
 }
 
+/** The banner card of Library and Stats. */
+export function BannerAd(): ReactElement | null {
+  const creative = useBannerCreative();
+  return creative && <BannerCard creative={creative} />;
+}
+
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingRight: 0 },
+  card: { paddingTop: 0, paddingRight: 0, paddingBottom: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   advertiser: { flex: 1, marginLeft: SPACING.sm },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.lg },

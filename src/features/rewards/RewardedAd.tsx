@@ -81,7 +81,7 @@ function AdScreen({ ad: { creative, durationSeconds, finish } }: { ad: Presented
             />
           </View>
         </Screen>
-        <ReportAdSheet creative={isReporting ? creative : null} onClose={() => setIsReporting(false)} />
+        <ReportAdSheet creative={creative} isOpen={isReporting} onClose={() => setIsReporting(false)} />
       </View>
     </Modal>
   );

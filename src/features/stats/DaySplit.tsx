@@ -18,7 +18,7 @@ const MODE_LABELS: Record<ReadingMode, { label: string; icon: IconName }> = {
 };
 
 function formatModeTime(seconds: number): string {
-  return seconds > 0 && seconds < 60 ? `${seconds} s` : formatMinutes(Math.floor(seconds / 60));
+  return seconds > 0 && seconds < 60 ? `${seconds} s` : formatMinutes(seconds / 60);
 }
 
 export function DaySplit({ day: { date, totals } }: { day: Day }): ReactElement {

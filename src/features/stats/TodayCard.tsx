@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressRing } from '../../components/Progress';
 import { Text } from '../../components/Text';
@@ -11,8 +11,10 @@ import { streakDays } from '../../stores/stats';
 import { SPACING } from '../../theme/tokens';
 import type { Day } from './useRecentDays';
 
-const RING_SIZE = 112;
-const MAX_RING_SCALE = 1.3;
+const MIN_RING_SIZE = 112;
+/** The ring's size for each point of its content's diagonal, which leaves room for the stroke. */
+const RING_SIZE_FACTOR = 1.2;
+const MAX_RING_TEXT_SCALE = 1.5;
 
 function describeNextStep(goal: GoalRecord | undefined, today: Day, isQualified: boolean, streak: number): string {
   if (isQualified)
@@ -27,7 +29,7 @@ export function TodayCard({ today, activeGoals }: { today: Day; activeGoals: Goa
   const goal = findNearestGoal(activeGoals, totals);
   const isQualified = streakDays.useRow(today.date) !== undefined;
   const streak = useCurrentStreak();
-  const ringScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_RING_SCALE);
+  const [contentDiagonal, setContentDiagonal] = useState(0);
 
   const isPageGoal = goal?.type === 'pagesPerDay';
   const value = goal ? getGoalProgress(goal, totals) : totals.minutes;
@@ -35,13 +37,22 @@ export function TodayCard({ today, activeGoals }: { today: Day; activeGoals: Goa
   const fraction = goal ? value / goal.target : 0;
   return (
     <Card style={styles.card}>
-      <ProgressRing label={`Today: ${value} ${unit}`} fraction={fraction} size={RING_SIZE * ringScale}>
-        <Text variant="display" maxFontSizeMultiplier={MAX_RING_SCALE}>
-          {formatNumber(value)}
-        </Text>
-        <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_RING_SCALE}>
-          {unit}
-        </Text>
+      <ProgressRing
+        label={`Today: ${value} ${unit}`}
+        fraction={fraction}
+        size={Math.max(MIN_RING_SIZE, Math.round(contentDiagonal * RING_SIZE_FACTOR))}
+      >
+        <View
+          style={styles.ringContent}
+          onLayout={({ nativeEvent: { layout } }) => setContentDiagonal(Math.hypot(layout.width, layout.height))}
+        >
+          <Text variant="display" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
+            {formatNumber(value)}
+          </Text>
+          <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_RING_TEXT_SCALE}>
+            {unit}
+          </Text>
+        </View>
       </ProgressRing>
       <View style={styles.texts}>
         <Text variant="label" tone="textSecondary" role="heading">
@@ -67,5 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.lg + SPACING.xs,
   },
+  ringContent: { alignItems: 'center' },
   texts: { flexGrow: 1, flexBasis: 120, gap: SPACING.xs },
 });

@@ -49,7 +49,9 @@ function DayBar({ day, height, isToday, isSelected, isFaded, onPress }: DayBarPr
           {minutes === 0 ? '<1' : minutes}
         </Text>
       )}
-      <View style={[styles.bar, isFaded && styles.fadedBar, seconds === 0 && styles.emptyBar, { height }]} />
+      <View style={[styles.bar, { height }]}>
+        <View style={[styles.fill, isFaded && styles.fadedFill, seconds === 0 && styles.emptyFill]} />
+      </View>
       <View style={styles.weekday}>
         <Text
           variant="caption"
@@ -137,11 +139,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   plot: { height: VALUE_HEIGHT + MAX_BAR_HEIGHT + WEEKDAY_HEIGHT, flexDirection: 'row', marginHorizontal: -SPACING.sm },
   day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  // The fill hides the goal line behind the number.
+  // The card's colour hides the goal line behind a number or a translucent bar.
   value: { marginBottom: SPACING.xs, paddingHorizontal: 2, backgroundColor: colors.card },
-  bar: { width: '62%', maxWidth: 36, borderRadius: 8, backgroundColor: colors.accent },
-  fadedBar: { backgroundColor: applyOpacity(colors.accent, 0.45) },
-  emptyBar: { backgroundColor: colors.border },
+  bar: { width: '62%', maxWidth: 36, backgroundColor: colors.card },
+  fill: { flex: 1, borderRadius: 8, backgroundColor: colors.accent },
+  fadedFill: { backgroundColor: applyOpacity(colors.accent, 0.45) },
+  emptyFill: { backgroundColor: colors.border },
   weekday: { height: WEEKDAY_HEIGHT, justifyContent: 'center' },
   emphasis: { fontFamily: FONTS.bold },
   goalLine: { position: 'absolute', left: SPACING.sm, right: SPACING.sm },
