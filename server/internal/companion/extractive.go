@@ -29,7 +29,7 @@ func (ExtractiveEngine) Answer(_ context.Context, prompt Prompt) (Answer, error)
 	for _, answer := range index.FindAnswers(prompt.Question, MaxAnswerCount) {
 		spans = appendSpan(spans, answer.Context)
 	}
-	return newExtractedAnswer(prompt.Passage, spans, "Nothing in this text matches your question."), nil
+	return newExtractedAnswer(prompt.Passage, spans, "Nothing in this text matches your question. Try words that the text would use."), nil
 }
 
 // summarise takes 1 sentence from 3, 3 from 20 and 7 from 110 or more.

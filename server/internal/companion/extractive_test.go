@@ -26,7 +26,7 @@ func TestExtractiveEngine(t *testing.T) {
 			Source: companion.Extracted, Text: passage[:81], Quotations: []companion.Quotation{{Text: passage[:81]}},
 		}},
 		{"says when nothing matches", companion.Prompt{Kind: companion.Question, Passage: passage, Question: "Who won the cup?"},
-			companion.Answer{Source: companion.NoMatch, Text: "Nothing in this text matches your question."}},
+			companion.Answer{Source: companion.NoMatch, Text: "Nothing in this text matches your question. Try words that the text would use."}},
 		{"says when the passage is too short to summarise", companion.Prompt{Kind: companion.Summary, Passage: "Tides rise."},
 			companion.Answer{Source: companion.NoMatch, Text: "This text is too short to summarise."}},
 	}

@@ -15,6 +15,9 @@ var framingWords = newWordSet(`according article author book call called chapter
 	mean meaning means mention mentioned mentions name paper passage please say says sort talk tell term text think type
 	writer`)
 
+// vagueWords name a subject only beside another word: "the boiling point", but not "the main point".
+var vagueWords = newWordSet(`idea ideas main point points simple simply summarise summarize summary terms translate`)
+
 // anaphors open a sentence that depends on the one before it.
 var anaphors = newWordSet(`also and but he hence her here his however instead it its moreover she so such that their then
 	therefore these they this those thus yet`)

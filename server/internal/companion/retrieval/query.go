@@ -46,6 +46,10 @@ func (index *Index) parseQuery(question string) query {
 		}
 		parsed.termSet[current.term] = true
 	}
+	// "What does this mean?" names no subject, and a sentence that happens to contain "mean" does not answer it.
+	if !slices.ContainsFunc(contentTokens, func(current token) bool { return !framingWords[current.word] && !vagueWords[current.word] }) {
+		return parsed
+	}
 	if len(contentTokens) > maxQueryTermCount {
 		slices.SortStableFunc(contentTokens, func(first, second token) int {
 			return cmp.Compare(index.computeRarity(second.term), index.computeRarity(first.term))

@@ -67,6 +67,12 @@ func TestFindAnswersReturnsNothingForAQuestionThatTheTextDoesNotCover(t *testing
 	}
 }
 
+func TestFindAnswersReturnsNothingForAQuestionWithoutASubject(t *testing.T) {
+	for _, question := range []string{"What does this mean?", "What is the main point?"} {
+		require.Empty(t, findAnswerTexts("Gales mean a night ashore. The main pier ends at the point.", question), question)
+	}
+}
+
 func TestFindAnswersReturnsARepeatedSentenceOnce(t *testing.T) {
 	actual := findAnswerTexts(strings.Repeat("The lamp burns paraffin.\n", 5), "What does the lamp burn?")
 	require.Equal(t, []string{"The lamp burns paraffin."}, actual)
