@@ -1,3 +1,4 @@
+import { TextDecoder as NodeTextDecoder } from 'node:util';
 import { createContext, runInContext } from 'node:vm';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
@@ -13,7 +14,8 @@ function loadPage(html: string, sendToApp: (data: string) => void) {
     atob,
     console,
     performance,
-    TextDecoder,
+    // The global one is Expo's, which knows only UTF-8.
+    TextDecoder: NodeTextDecoder,
     TextEncoder,
     ImageData: class {},
     addEventListener: (type, listener) => listeners.set(type, listener),

@@ -6,7 +6,7 @@ import { setSetting } from '../../src/stores/settings';
 import { exposeControls } from '../controls';
 import { addSampleArticle } from '../sampleLibrary';
 
-exposeControls('app', {
+export const appControls = {
   addSampleArticle,
   documents,
   documentVisits,
@@ -14,4 +14,6 @@ exposeControls('app', {
   navigation,
   progressRecords,
   setSetting,
-});
+};
+
+exposeControls('app', appControls);

@@ -1,4 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import type { appControls } from '../../dev/preview/appControls';
+import type { SourceBlock } from '../../src/domain/readingText/builder';
+
+declare const pagelark: { app: typeof appControls };
 
 export { expect };
 
@@ -24,7 +28,7 @@ export async function openApp(page: Page, { showOnboarding = false, apiUrl = pro
 }
 
 async function waitForStart(page: Page) {
-  await page.waitForFunction(() => globalThis.pagelark?.app.navigation.isReady());
+  await page.waitForFunction(() => 'pagelark' in globalThis && pagelark.app.navigation.isReady());
 }
 
 /** Starts the app again on what it has stored. */
@@ -74,10 +78,10 @@ export async function addPdf(page: Page, fileName: string, bytes: Uint8Array): P
     knownIds,
     { timeout: 60_000 },
   );
-  return handle.jsonValue();
+  return (await handle.jsonValue())!;
 }
 
 /** Stores an article without the server, and returns its id. A block is a paragraph's text or `{ kind, text }`. */
-export function addArticle(page: Page, title: string, blocks: (string | object)[], fields = {}): Promise<string> {
-  return page.evaluate((parameters) => pagelark.app.addSampleArticle(...parameters), [title, blocks, fields]);
+export function addArticle(page: Page, title: string, blocks: (string | SourceBlock)[], fields = {}): Promise<string> {
+  return page.evaluate((parameters) => pagelark.app.addSampleArticle(...parameters), [title, blocks, fields] as const);
 }
