@@ -1,9 +1,10 @@
-import { startListening, stopListening, useListening, useSpokenMark } from '../../src/stores/listening';
+import { pauseListening, startListening, stopListening, useListening, useSpokenMark } from '../../src/stores/listening';
 import { queryClient } from '../../src/stores/queryClient';
 import { exposeControls } from '../controls';
 
 exposeControls('listening', {
   startListening,
+  pauseListening,
   stopListening,
   getState: useListening.getState,
   getMark: () => useSpokenMark.getState().mark,

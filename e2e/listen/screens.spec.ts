@@ -1,4 +1,6 @@
+import { createProsePdf } from '../../test/pdf';
 import { createSentences } from '../../test/pdf/layOutText';
+import { expectPage, openNewPdf } from '../reader/support';
 import { addArticle, expect, getButton, getSheet, openApp, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
@@ -37,4 +39,12 @@ test('listening screens', async ({ page }) => {
   await getButton(page, 'Voice').click();
   await expect(page.getByText('No voices found')).toBeVisible();
   await captureScreen(page, 'listen-no-engine');
+});
+
+test('listening in the reader', async ({ page }) => {
+  const documentId = await openNewPdf(page, await createProsePdf());
+  await page.evaluate((id) => pagelark.listening.startListening(id, 260), documentId);
+  await expectPage(page, 2);
+  await getButton(page, 'Pause').click();
+  await captureScreen(page, 'listen-page-view');
 });

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import type { FlowSentence } from '../readingText/flow';
 import { endsClause } from './punctuation';
 
@@ -6,8 +7,10 @@ const EXTRA_WEIGHTS = { number: 0.3, clauseEnd: 0.5, sentenceEnd: 1, blockEnd: 1
 const PLAIN_WORD_LENGTH = 6;
 const WEIGHT_PER_EXTRA_CHARACTER = 0.05;
 const MAX_LENGTH_WEIGHT = 1.6;
-/** Pauses are paid for within a window of about this many words, so any 600 words run at the set rate. */
+/** Pauses are paid for within a window of about this many words. */
 const WINDOW_WORD_COUNT = 24;
+/** The most that playback is ahead of or behind an even pace, in words. Twice this is under 0.5% of 600 words. */
+const MAX_DRIFT = 1.45;
 
 const DIGIT = /\d/;
 
@@ -22,16 +25,24 @@ function computeWeights({ words, isBlockEnd }: FlowSentence): number[] {
   });
 }
 
+function convertToShares(weights: readonly number[]): number[] {
+  const meanWeight = weights.reduce((sum, weight) => sum + weight, 0) / weights.length;
+  let drift = 0;
+  return weights.map((weight) => {
+    const previousDrift = clampNumber(drift, -MAX_DRIFT, MAX_DRIFT);
+    drift += weight / meanWeight - 1;
+    return 1 + clampNumber(drift, -MAX_DRIFT, MAX_DRIFT) - previousDrift;
+  });
+}
+
 /** Each word's share of the time, in order. The shares average exactly 1, so the rate delivered is the rate set. */
 export function computeTimeShares(sentences: readonly FlowSentence[]): number[] {
   const weights = sentences.flatMap(computeWeights);
   const windowCount = Math.max(1, Math.floor(weights.length / WINDOW_WORD_COUNT));
   const getWindowStart = (windowIndex: number): number => Math.round((windowIndex * weights.length) / windowCount);
-  return Array.from({ length: windowCount }).flatMap((_, windowIndex) => {
-    const windowWeights = weights.slice(getWindowStart(windowIndex), getWindowStart(windowIndex + 1));
-    const meanWeight = windowWeights.reduce((sum, weight) => sum + weight, 0) / windowWeights.length;
-    return windowWeights.map((weight) => weight / meanWeight);
-  });
+  return Array.from({ length: windowCount }).flatMap((_, windowIndex) =>
+    convertToShares(weights.slice(getWindowStart(windowIndex), getWindowStart(windowIndex + 1))),
+  );
 }
 
 export function computeDurationMs(timeShare: number, wordsPerMinute: number): number {

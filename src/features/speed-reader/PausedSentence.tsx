@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '../../components/Text';
+import { clampNumber } from '../../domain/numbers';
 import type { Flash } from '../../domain/playback/flashes';
 import { joinFlowWords } from '../../domain/readingText/flow';
 import type { SpeedSession } from '../../stores/playback/SpeedSession';
@@ -9,41 +10,58 @@ import { useSetting } from '../../stores/settings';
 import { useTheme } from '../../theme/theme';
 import { READING_FONT_FAMILIES } from '../../theme/tokens';
 
-const CONTEXT_WORD_COUNT = 10;
+const LINE_HEIGHT = 25;
+const MAX_FONT_SCALE = 1.3;
+const MAX_LINE_COUNT = 5;
+/** On each side of the flash. A line of a narrow phone holds about five words. */
+const CONTEXT_WORDS_PER_LINE = 2;
 
 /** The sentence's text on each side of the flash, with the spaces that join them, cut short with an ellipsis. */
-function getContext({ sentence, words }: Flash): { before: string; after: string } {
+function getContext({ sentence, words }: Flash, wordCount: number): { before: string; after: string } {
   const start = sentence.words.indexOf(words[0]!);
   const end = start + words.length;
-  const before = joinFlowWords(sentence.words.slice(Math.max(0, start - CONTEXT_WORD_COUNT), start));
-  const after = joinFlowWords(sentence.words.slice(end, end + CONTEXT_WORD_COUNT));
-  const prefix = start > CONTEXT_WORD_COUNT ? '…' : '';
-  const suffix = end + CONTEXT_WORD_COUNT < sentence.words.length ? '…' : '';
+  const before = joinFlowWords(sentence.words.slice(Math.max(0, start - wordCount), start));
+  const after = joinFlowWords(sentence.words.slice(end, end + wordCount));
+  const prefix = start > wordCount ? '…' : '';
+  const suffix = end + wordCount < sentence.words.length ? '…' : '';
   return {
     before: `${prefix}${before}${before && words[0]!.hasSpaceBefore ? ' ' : ''}`,
     after: `${sentence.words[end]?.hasSpaceBefore ? ' ' : ''}${after}${suffix}`,
   };
 }
 
-/** The flash in its sentence, while paused. */
-export function PausedSentence({ session }: { session: SpeedSession }): ReactElement | null {
+/** The flash in as much of its sentence as fits, while paused. */
+export function PausedSentence({ session }: { session: SpeedSession }): ReactElement {
   const { colors } = useTheme();
   const fontFamily = READING_FONT_FAMILIES[useSetting('fontFamily')].regular;
   const flash = useStore(session.state, ({ status, position }) => (status === 'playing' ? null : position?.flash));
-  if (!flash) return null;
-  const { before, after } = getContext(flash);
+  const [height, setHeight] = useState(Infinity);
+  const lineHeight = LINE_HEIGHT * Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const lineCount = clampNumber(Math.floor(height / lineHeight), 1, MAX_LINE_COUNT);
+  const context = flash && getContext(flash, lineCount * CONTEXT_WORDS_PER_LINE);
   return (
-    <Text tone="textSecondary" align="center" maxFontSizeMultiplier={1.3} style={[styles.sentence, { fontFamily }]}>
-      {before}
-      <NativeText style={[styles.current, { color: colors.text, textDecorationColor: colors.accent }]}>
-        {flash.text}
-      </NativeText>
-      {after}
-    </Text>
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      {flash && context && (
+        <Text
+          tone="textSecondary"
+          align="center"
+          numberOfLines={lineCount}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.sentence, { fontFamily }]}
+        >
+          {context.before}
+          <NativeText style={[styles.current, { color: colors.text, textDecorationColor: colors.accent }]}>
+            {flash.text}
+          </NativeText>
+          {context.after}
+        </Text>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sentence: { lineHeight: 25 },
+  frame: { flex: 1 },
+  sentence: { lineHeight: LINE_HEIGHT },
   current: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { ReadingHeader } from '../../components/Header';
 import { Icon } from '../../components/Icon';
@@ -10,6 +10,9 @@ import { useIsPremium } from '../../stores/entitlement';
 import type { SpeedSession, SpeedState } from '../../stores/playback/SpeedSession';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
+
+/** Below this width, in points at normal text size, the countdown leaves its caption out. */
+const CAPTIONED_WIDTH = 370;
 
 function describePosition({ status, position, wordsPerMinute }: SpeedState, wordCount: number): string {
   if (status === 'finished') return 'Finished';
@@ -22,11 +25,13 @@ function Countdown(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { remaining } = useAllowance('speedSeconds');
+  const { width, fontScale } = useWindowDimensions();
+  const label = `${formatCountdown(remaining)} left today`;
   return (
-    <View role="timer" style={styles.countdown}>
+    <View accessible role="timer" aria-label={label} style={styles.countdown}>
       <Icon name="timer-outline" size={15} color={remaining > 0 ? colors.accent : colors.error} />
       <Text variant="control" maxFontSizeMultiplier={1.2} style={styles.digits}>
-        {formatCountdown(remaining)} left today
+        {width / fontScale >= CAPTIONED_WIDTH ? label : formatCountdown(remaining)}
       </Text>
     </View>
   );

@@ -77,7 +77,7 @@ export function TransportControls({ session }: { session: SpeedSession }): React
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.md },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   bar: { flex: 1 },
   percentage: { minWidth: 36, fontVariant: ['tabular-nums'] },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },

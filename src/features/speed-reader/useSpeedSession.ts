@@ -1,11 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { markDocumentOpened } from '../../stores/documents';
 import { stopListening, useListening, useSpokenMark } from '../../stores/listening';
 import { loadPlaybackStart } from '../../stores/playback/playbackText';
 import { SpeedSession } from '../../stores/playback/SpeedSession';
-import { reportError } from '../../stores/toasts';
 
 interface SessionResult {
   session?: SpeedSession;
@@ -28,7 +26,6 @@ export function useSpeedSession(documentId: string, wordIndex: number | undefine
   useEffect(() => {
     const closing = new AbortController();
     const spokenIndex = takeOverFromSpeech(documentId);
-    markDocumentOpened(documentId).catch(reportError);
     loadPlaybackStart(documentId, wordIndex ?? spokenIndex, closing.signal).then(
       (start) => {
         if (closing.signal.aborted) return;

@@ -18,6 +18,7 @@ beforeEach(() => {
     setPlaybackRate: jest.fn(),
     setActiveForLockScreen: jest.fn(),
     clearLockScreenControls: jest.fn(),
+    remove: jest.fn(),
     release: jest.fn(),
     sendEvent: (status) => listener?.(status),
     changeStatus: (status) => player.sendEvent(Object.assign(player.currentStatus, status)),
@@ -73,15 +74,15 @@ describe('a clip', () => {
   it('seeks and plays once it has loaded', async () => {
     playClip();
     player.sendEvent({ isLoaded: true });
-    await Promise.resolve();
-    expect([player.seekTo.mock.calls, player.play.mock.calls.length]).toEqual([[[2]], 1]);
+    await new Promise(setImmediate);
+    expect([player.seekTo.mock.calls, player.play.mock.calls.length]).toEqual([[[2, 0, 0]], 1]);
   });
 
   it('does not play when it is stopped while seeking', async () => {
     const { stopClip } = playClip();
     player.sendEvent({ isLoaded: true });
     stopClip();
-    await Promise.resolve();
+    await new Promise(setImmediate);
     expect(player.play).not.toHaveBeenCalled();
   });
 

@@ -1,13 +1,28 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import silenceAsset from '../../../assets/silence.wav';
 import type { AudioService, AudioSession, AudioSessionListener, ClipListener, ClipRequest } from '../audio';
 
 const SESSION_UPDATE_INTERVAL_MS = 1000;
 const CLIP_UPDATE_INTERVAL_MS = 50;
 
+let isAudioModeSet = false;
+
+async function setAudioMode(): Promise<void> {
+  if (isAudioModeSet) return;
+  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+  isAudioModeSet = true;
+}
+
+function disposePlayer(player: AudioPlayer): void {
+  player.pause();
+  // Releasing alone leaves the player among those that Android pauses and resumes round a call.
+  player.remove();
+  player.release();
+}
+
 /** Calls and lock-screen controls act only on an `AudioPlayer`, so speech follows the status of a silent, looping one. */
 async function openSession(title: string, listener: AudioSessionListener): Promise<AudioSession> {
-  await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
+  await setAudioMode();
   // Otherwise iOS deactivates the session 100 ms after a pause, which cuts off a voice preview.
   const player = createAudioPlayer(silenceAsset, {
     updateInterval: SESSION_UPDATE_INTERVAL_MS,
@@ -41,9 +56,8 @@ async function openSession(title: string, listener: AudioSessionListener): Promi
     },
     close() {
       subscription.remove();
-      player.pause();
       player.clearLockScreenControls();
-      player.release();
+      disposePlayer(player);
     },
   };
 }
@@ -56,8 +70,7 @@ function playClip({ uri, startSeconds, rate }: ClipRequest, listener: ClipListen
     if (state === 'stopped') return;
     state = 'stopped';
     subscription.remove();
-    player.pause();
-    player.release();
+    disposePlayer(player);
   }
 
   function failClip(error: unknown): void {
@@ -69,7 +82,9 @@ function playClip({ uri, startSeconds, rate }: ClipRequest, listener: ClipListen
   async function startClip(): Promise<void> {
     state = 'seeking';
     player.setPlaybackRate(rate);
-    if (startSeconds > 0) await player.seekTo(startSeconds);
+    // The default tolerance lets iOS land anywhere in the clip.
+    if (startSeconds > 0) await player.seekTo(startSeconds, 0, 0);
+    await setAudioMode();
     if (state !== 'seeking') return;
     state = 'playing';
     player.play();

@@ -2,11 +2,12 @@ import { UserError } from '../../domain/errors';
 import { FlowSequence, getWordRange } from '../../domain/playback/FlowSequence';
 import type { FlowOptions } from '../../domain/readingText/flow';
 import type { ReadingText } from '../../domain/readingText/ReadingText';
-import { documents } from '../documents';
+import { documents, markDocumentOpened } from '../documents';
 import { extractionOutcomes } from '../extraction';
 import { findReadingPosition, progressRecords } from '../progress';
 import { loadReadingText } from '../readingTexts';
 import { getSetting } from '../settings';
+import { reportError } from '../toasts';
 
 export interface PlaybackStart {
   text: ReadingText;
@@ -50,6 +51,8 @@ export async function loadPlaybackStart(
   requestedIndex: number | undefined,
   signal: AbortSignal,
 ): Promise<PlaybackStart> {
+  // This also moves a PDF to the front of the extraction queue.
+  markDocumentOpened(documentId).catch(reportError);
   const text = await waitForReadingText(documentId, signal);
   const flowOptions = { skipCitations: getSetting('skipCitations') };
   const sentences = new FlowSequence(text, flowOptions, (all) => all.map(({ words }) => getWordRange(words)));

@@ -27,9 +27,9 @@ export function getDeviceLocale(): { language: string; region: string | null } {
 }
 
 function describeVoiceSettings(): string {
-  return Platform.OS === 'ios'
-    ? 'Settings › Accessibility › Spoken Content › Voices'
-    : 'Settings › Accessibility › Text-to-speech output';
+  if (Platform.OS !== 'ios') return 'Settings › Accessibility › Text-to-speech output';
+  const pageName = parseInt(Platform.Version, 10) >= 26 ? 'Read & Speak' : 'Spoken Content';
+  return `Settings › Accessibility › ${pageName} › Voices`;
 }
 
 export function describeMissingEngine(): string {
