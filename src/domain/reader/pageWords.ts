@@ -2,13 +2,13 @@ import { findFloorIndex } from '../numbers';
 import type { PageSize } from '../pdfInfo';
 import type { Box, WordRange } from '../readingText/format';
 import type { ReadingText, WordBox } from '../readingText/ReadingText';
-import { containsWord } from './marks';
+import { getBlockRanges, isPassedHeader, type BlockRange } from './blocks';
 import type { Point } from './pageTransform';
 
 export interface PageWord extends WordBox {
   /** Counts the page's lines, in reading order. */
   lineIndex: number;
-  block: WordRange & { isRunningHeader: boolean };
+  block: BlockRange;
 }
 
 /** The words of one page, by ascending word index. A word split over two lines appears twice. */
@@ -23,13 +23,13 @@ export const EMPTY_PAGE_WORDS: PageWords = { words: [], wordIndexes: [], range: 
 
 /** Boxes on one line share most of their extent across it, and are at most this many line heights apart along it. */
 const MIN_LINE_OVERLAP = 0.6;
-const MAX_WORD_GAP = 3;
+const MAX_WORD_GAP = 4;
 
 function isSameLine(first: Box, second: Box): boolean {
   const overlapY = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
   const overlapX = Math.min(first.right, second.right) - Math.max(first.left, second.left);
   const height = Math.min(first.bottom - first.top, second.bottom - second.top);
-  if (overlapY > MIN_LINE_OVERLAP * height) return -overlapX < MAX_WORD_GAP * height * 2;
+  if (overlapY > MIN_LINE_OVERLAP * height) return -overlapX < MAX_WORD_GAP * height;
   // On a rotated page, and in vertical writing, a line runs down the page and its boxes have the same sides.
   const width = first.right - first.left;
   const hasSameSides = Math.abs(first.left - second.left) + Math.abs(first.right - second.right) < 0.05 * width;
@@ -42,13 +42,7 @@ export async function loadPageWords(text: ReadingText, page: number): Promise<Pa
     ...text.findPageChunkIndexes(page).map((chunkIndex) => text.loadChunk(chunkIndex)),
   ]);
   if (boxes.length === 0) return EMPTY_PAGE_WORDS;
-  const blocks = chunks.flatMap((chunk) =>
-    chunk.blocks.map(({ kind, wordStart, wordCount }) => ({
-      firstWordIndex: chunk.firstWordIndex + wordStart,
-      lastWordIndex: chunk.firstWordIndex + wordStart + wordCount - 1,
-      isRunningHeader: kind === 'runningHeader',
-    })),
-  );
+  const blocks = chunks.flatMap(getBlockRanges);
   let blockIndex = 0;
   let lineIndex = -1;
   const words = boxes.map((box, index): PageWord => {
@@ -88,14 +82,14 @@ export function getLineBoxes({ words, wordIndexes }: PageWords, range: WordRange
   return boxes;
 }
 
-export function isPassedHeader(block: PageWord['block'], range: WordRange): boolean {
-  return (
-    block.isRunningHeader && !containsWord(block, range.firstWordIndex) && !containsWord(block, range.lastWordIndex)
-  );
+/** Whether the line of `word` runs from right to left. */
+export function isLineReversed({ words }: PageWords, word: PageWord): boolean {
+  const line = words.filter(({ lineIndex }) => lineIndex === word.lineIndex);
+  return line.at(-1)!.right <= line[0]!.left;
 }
 
 /** In points, on a page that is drawn at `size`; 0 inside the box. */
-export function measureDistance(box: Box, point: Point, size: PageSize): number {
+function measureDistance(box: Box, point: Point, size: PageSize): number {
   return Math.hypot(
     Math.max(box.left - point.x, 0, point.x - box.right) * size.width,
     Math.max(box.top - point.y, 0, point.y - box.bottom) * size.height,

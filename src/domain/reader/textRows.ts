@@ -1,10 +1,9 @@
 import { clampNumber, findFloorIndex } from '../numbers';
-import type { BlockKind, TextChunk, WordRange } from '../readingText/format';
+import type { TextChunk } from '../readingText/format';
+import { getBlockRanges, type BlockRange } from './blocks';
 
 /** A block of the reading text, as a row of the text view. */
-export interface TextRow extends WordRange {
-  kind: BlockKind;
-  level: number;
+export interface TextRow extends BlockRange {
   chunk: TextChunk;
   /** Offsets into `chunk.text`. */
   start: number;
@@ -21,20 +20,17 @@ export interface RowWord {
 const FIRST_LETTER = /\p{L}/u;
 /** Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms. */
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/;
-const LIST_MARKER = /^(?:[•◦▪‣●○■□·*–—-]|\(?(?:\d{1,3}|[a-z]|[ivx]{1,5})[.)])\s/i;
+const LIST_MARKER = /^(?:[•◦▪‣●○■□·*–—-]|\(?(?:\d{1,9}|[a-z]|[ivx]{1,5})[.)])\s/i;
 
 /** Running headers and page numbers belong to the pages, so they get no row. */
 export function createTextRows(chunk: TextChunk): TextRow[] {
-  return chunk.blocks
+  return getBlockRanges(chunk)
     .filter(({ kind }) => kind !== 'runningHeader')
-    .map(({ kind, level = 1, wordStart, wordCount }) => ({
-      kind,
-      level,
+    .map((block) => ({
+      ...block,
       chunk,
-      firstWordIndex: chunk.firstWordIndex + wordStart,
-      lastWordIndex: chunk.firstWordIndex + wordStart + wordCount - 1,
-      start: chunk.wordStarts[wordStart]!,
-      end: chunk.wordEnds[wordStart + wordCount - 1]!,
+      start: chunk.wordStarts[block.firstWordIndex - chunk.firstWordIndex]!,
+      end: chunk.wordEnds[block.lastWordIndex - chunk.firstWordIndex]!,
     }));
 }
 

@@ -6,6 +6,7 @@ import { ScrollScreen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { formatNumber } from '../../domain/formatting';
 import { MAX_PDF_PAGE_COUNT } from '../../domain/pdfInfo';
+import type { DocumentRecord } from '../../domain/records';
 import { getServices } from '../../services/Services';
 import { FILE_UNAVAILABLE_MESSAGE, addPdf } from '../../stores/addPdf';
 import { deleteDocument } from '../../stores/deleteDocument';
@@ -14,6 +15,8 @@ import { documents } from '../../stores/documents';
 import { extractionOutcomes, type ExtractionOutcome } from '../../stores/extraction';
 import { navigation } from '../../stores/navigation';
 import { useReadingText } from '../../stores/readingTexts';
+import { useNeedsDownload } from '../../stores/sync/documentContent';
+import { openDownloadSheet } from '../../stores/sync/downloadSheet';
 import { reportError, showToast } from '../../stores/toasts';
 import { useReader } from './readerContext';
 
@@ -62,8 +65,16 @@ async function pickMissingPdf(documentId: string): Promise<void> {
   }
 }
 
-function MissingFileState({ isPdf }: { isPdf: boolean }): ReactElement {
-  const { documentId } = useReader();
+function MissingFileState({ document }: { document: DocumentRecord }): ReactElement {
+  const { id: documentId } = document;
+  const isPdf = document.type === 'pdf';
+  if (useNeedsDownload(document)) {
+    return (
+      <StateView icon="cloud-download-outline" title="Not downloaded" message="This document is in your cloud library.">
+        <Button label="Download" onPress={() => openDownloadSheet({ records: [document] })} />
+      </StateView>
+    );
+  }
   const message = isPdf
     ? 'Choose the same PDF again. Your progress, bookmarks and highlights are kept.'
     : 'Its text is no longer on this phone. Remove it, then import the article again.';
@@ -102,7 +113,7 @@ export function DocumentGate({ children }: { children: ReactNode }): ReactNode {
           <RemoveButton variant="destructive" />
         </StateView>
       ) : (
-        !content.isPending && <MissingFileState isPdf={document.type === 'pdf'} />
+        !content.isPending && <MissingFileState document={document} />
       )}
     </ScrollScreen>
   );

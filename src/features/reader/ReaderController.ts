@@ -7,11 +7,13 @@ import type { ReadingText } from '../../domain/readingText/ReadingText';
 import { documents } from '../../stores/documents';
 import { progressRecords, savePagePosition, saveWordPosition, textViewChoices } from '../../stores/progress';
 import { reportError } from '../../stores/toasts';
+import { DocumentSearch } from './DocumentSearch';
 import type { ReaderSheet, ReaderState, ViewMode, ViewTarget } from './readerState';
 
 /** The state of one open document. `show…` methods only move the view; the others are the user's moves, and save. */
 export class ReaderController {
   readonly store: StoreApi<ReaderState>;
+  readonly search = new DocumentSearch();
   /** Notifies at each touch and move. */
   readonly interactions = createStore(() => ({}));
   /** Whether the user has moved since opening the document. */
@@ -31,6 +33,7 @@ export class ReaderController {
       returnPosition: null,
       focus: null,
       selection: null,
+      isSelecting: false,
       highlightMarks: [],
       highlighterColor: null,
       isFollowingSpeech: true,
@@ -50,7 +53,9 @@ export class ReaderController {
   }
 
   setText(text: ReadingText | null): void {
-    if (text?.hash !== this.state.text?.hash) this.store.setState({ text, target: null, selection: null, focus: null });
+    if (text?.hash === this.state.text?.hash) return;
+    this.search.clearSearch();
+    this.store.setState({ text, target: null, selection: null, focus: null, highlightMarks: [] });
   }
 
   setViewMode(viewMode: ViewMode): void {
@@ -67,7 +72,11 @@ export class ReaderController {
 
   readonly noteInteraction = (): void => this.interactions.setState({});
 
-  readonly closeSheet = (): void => this.store.setState({ sheet: null });
+  readonly closeSheet = (): void => {
+    // A search from which no hit was opened leaves no marks behind.
+    if (this.search.store.getState().hitIndex === null) this.search.clearSearch();
+    this.store.setState({ sheet: null });
+  };
 
   readonly clearSelection = (): void => this.store.setState({ selection: null });
 
@@ -124,6 +133,21 @@ export class ReaderController {
 
   jumpToRange(range: WordRange): Promise<void> {
     return this.jumpTo({ page: null, wordIndex: range.firstWordIndex }, range);
+  }
+
+  async jumpToHit(hitIndex: number): Promise<void> {
+    const { hits, hitIndex: previousIndex } = this.search.store.getState();
+    const { returnPosition } = this.state;
+    const { firstWordIndex, lastWordIndex } = hits[hitIndex]!;
+    this.search.store.setState({ hitIndex });
+    await this.jumpToRange({ firstWordIndex, lastWordIndex });
+    // The way back leads to where the search began, however many hits the user visits.
+    if (previousIndex !== null && returnPosition) this.store.setState({ returnPosition });
+  }
+
+  endSearch(): void {
+    this.search.clearSearch();
+    this.store.setState({ focus: null });
   }
 
   async jumpToAnchor(anchor: Anchor): Promise<void> {

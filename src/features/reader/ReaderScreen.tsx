@@ -10,6 +10,7 @@ import { DocumentGate } from './DocumentGate';
 import { ReaderContext } from './readerContext';
 import { ReaderController } from './ReaderController';
 import { ReaderLayout } from './ReaderLayout';
+import { useHighlightMarks } from './selection/highlightMarks';
 import { useReadingActivity } from './useReadingActivity';
 import { useReadingPosition } from './useReadingPosition';
 import { useSpeechFollowing } from './useSpeechFollowing';
@@ -25,6 +26,7 @@ function FocusedEffects(): null {
 function OpenDocument({ focus, banner }: { focus?: WordRange; banner: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   useReadingPosition(isFocused, focus);
+  useHighlightMarks();
   return (
     <>
       {isFocused && <FocusedEffects />}
@@ -39,6 +41,7 @@ export function ReaderScreen({ route, banner }: ScreenProps<'Reader'> & { banner
   const reader = useMemo(() => new ReaderController(documentId), [documentId]);
   const text = useReadingText(documentId).data ?? null;
   useLayoutEffect(() => reader.setText(text), [reader, text]);
+  useEffect(() => reader.search.clearSearch, [reader]);
   useEffect(() => {
     if (documents.get(documentId)) markDocumentOpened(documentId).catch(reportError);
   }, [documentId]);

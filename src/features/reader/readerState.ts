@@ -4,6 +4,9 @@ import type { WordRange } from '../../domain/readingText/format';
 import type { ReadingText } from '../../domain/readingText/ReadingText';
 import type { HighlightColor } from '../../domain/records';
 
+/** How long a finger rests on a word to select it, in both views. */
+export const LONG_PRESS_DELAY_MS = 350;
+
 export type ViewMode = 'page' | 'text';
 
 /** A word for the view to bring on screen. `start` puts it at the top; the others keep some text above it. */
@@ -39,6 +42,8 @@ export interface ReaderState {
   returnPosition: ReaderPosition | null;
   focus: WordRange | null;
   selection: Selection | null;
+  /** Whether a finger is still extending the selection. */
+  isSelecting: boolean;
   /** In reading order. */
   highlightMarks: readonly HighlightMark[];
   /** While it is set, selecting text highlights it in this colour at once. */

@@ -22,6 +22,7 @@ function useSubtitle(pageCount: number | null): string {
 export function ReaderHeader(): ReactElement {
   const reader = useReader();
   const document = documents.useRow(reader.documentId);
+  const sourceUrl = document?.type === 'article' ? document.sourceUrl : null;
   const isPageView = useReaderState((state) => state.viewMode === 'page');
   const subtitle = useSubtitle(document?.pageCount ?? null);
 
@@ -37,6 +38,13 @@ export function ReaderHeader(): ReactElement {
         onPress={() => reader.requireText() && reader.openSheet({ name: 'search' })}
       />
       <IconButton icon="text-outline" label="Display options" onPress={() => reader.openSheet({ name: 'display' })} />
+      {!!sourceUrl && (
+        <IconButton
+          icon="open-outline"
+          label="Open original"
+          onPress={() => reader.openSheet({ name: 'link', url: sourceUrl })}
+        />
+      )}
       {document?.type === 'pdf' && (
         <IconButton
           icon={isPageView ? 'reader-outline' : 'document-outline'}

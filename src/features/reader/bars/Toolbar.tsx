@@ -10,6 +10,7 @@ import { SPACING } from '../../../theme/tokens';
 import { findBookmarksAt, toggleBookmark } from '../bookmarkActions';
 import { listenFrom, speedReadFrom } from '../playbackActions';
 import { useReader, useReaderState } from '../readerContext';
+import { highlightSelection } from '../selection/highlightActions';
 import { useIsListeningHere } from '../useSpeechFollowing';
 import { ToolButton } from './ToolButton';
 
@@ -28,6 +29,28 @@ function BookmarkButton(): ReactElement {
         playSelectionHaptic();
         toggleBookmark(reader).catch(reportError);
       }}
+    />
+  );
+}
+
+/** Highlights the selection if there is one, and otherwise turns the highlighter on or off. */
+function HighlightButton(): ReactElement {
+  const reader = useReader();
+  const { colors } = useTheme();
+  const isOn = useReaderState((state) => state.highlighterColor !== null);
+  const toggleHighlighter = (): void => {
+    const { selection } = reader.state;
+    playSelectionHaptic();
+    if (!isOn && selection && !selection.highlightId) highlightSelection(reader, 'yellow');
+    else if (reader.requireText()) reader.store.setState({ highlighterColor: isOn ? null : 'yellow', selection: null });
+  };
+  return (
+    <ToolButton
+      label="Highlight"
+      accessibilityLabel={isOn ? 'Stop highlighting' : 'Highlight'}
+      icon={isOn ? 'brush' : 'brush-outline'}
+      color={isOn ? colors.accent : colors.text}
+      onPress={toggleHighlighter}
     />
   );
 }
@@ -55,6 +78,7 @@ export function Toolbar(): ReactElement {
   return (
     <View role="toolbar" aria-label="Reading tools" style={styles.toolbar}>
       <BookmarkButton />
+      <HighlightButton />
       <ListenButton />
       <ToolButton label="Speed" icon="flash-outline" color={colors.text} onPress={() => speedReadFrom(reader)} />
       {isCompanionAvailable && (
@@ -65,6 +89,12 @@ export function Toolbar(): ReactElement {
           onPress={() => reader.requireText() && openCompanion(reader.documentId)}
         />
       )}
+      <ToolButton
+        label="Outline"
+        icon="list-outline"
+        color={colors.text}
+        onPress={() => reader.openSheet({ name: 'outline' })}
+      />
     </View>
   );
 }

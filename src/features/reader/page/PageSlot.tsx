@@ -8,7 +8,8 @@ import { uniteBoxes } from '../../../domain/reader/pageWords';
 import { useSetting } from '../../../stores/settings';
 import { createThemedStyles } from '../../../theme/theme';
 import { PageImage } from './PageImage';
-import { LiveMarks } from './PageMarks';
+import { LiveMarks, StaticMarks } from './PageMarks';
+import { PageSelection } from './PageSelection';
 import { usePageGestures } from './usePageGestures';
 import { usePageWords } from './usePageWords';
 import { usePageZoom, useSettledTransform } from './usePageZoom';
@@ -68,10 +69,14 @@ export const PageSlot = memo(function PageSlot(props: PageSlotProps): ReactEleme
             style={[styles.page, layout.size, pageStyle]}
           >
             <PageImage uri={props.uri} page={page} size={layout.size} resolution={resolution} onError={props.onError} />
+            <StaticMarks pageWords={pageWords} />
             <LiveMarks pageWords={pageWords} />
           </Animated.View>
         </View>
       </GestureDetector>
+      {isCurrent && !settled.isMoving && (
+        <PageSelection pageWords={pageWords} layout={layout} zoom={zoom} transform={settled} />
+      )}
     </Animated.View>
   );
 });

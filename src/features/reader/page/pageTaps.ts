@@ -10,6 +10,7 @@ import { findColumnBox, findNearestBox, type PageWords } from '../../../domain/r
 import type { Box } from '../../../domain/readingText/format';
 import { reportError } from '../../../stores/toasts';
 import type { ReaderController } from '../ReaderController';
+import { selectHighlightAt } from '../selection/highlightMarks';
 import { SCALE_TOLERANCE, type PageZoom } from './usePageZoom';
 
 /** A tap within this share of the screen's width from a side turns the page. */
@@ -24,7 +25,6 @@ const MIN_COLUMN_ZOOM = 1.1;
 
 export interface TouchedPage {
   reader: ReaderController;
-  page: number;
   pageWords: PageWords;
   links: readonly PdfLink[];
   layout: PageLayout;
@@ -61,6 +61,8 @@ export function createTapHandler(touched: TouchedPage): (point: Point) => void {
     if (reader.state.selection) return reader.clearSelection();
     const link = findBoxAtPoint(touched, touched.links, point, TAP_TOLERANCE);
     if (link) return followLink(reader, link);
+    const word = findBoxAtPoint(touched, touched.pageWords.words, point, TAP_TOLERANCE);
+    if (word && selectHighlightAt(reader, word.wordIndex)) return;
 
     const page = reader.state.position.page ?? 1;
     const fraction = point.x / layout.frame.width;

@@ -1,10 +1,11 @@
-import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { paintWords, type MarkKind } from '../../../domain/reader/marks';
 import {
   getRowIndentation,
   getRowText,
   getRowWords,
+  getWordFraction,
   hasListMarker,
   isRightToLeft,
   type RowWord,
@@ -13,10 +14,10 @@ import {
 import { getMarkColor } from '../../../theme/readerColors';
 import { useTheme } from '../../../theme/theme';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../../theme/tokens';
-import { useLiveMarks } from '../useMarks';
+import { LONG_PRESS_DELAY_MS } from '../readerState';
+import { NoteBadge } from '../selection/NoteBadge';
+import { useLiveMarks, useStaticMarks } from '../useMarks';
 import { getBlockStyle, type Typeface } from './blockStyles';
-
-const LONG_PRESS_DELAY_MS = 350;
 
 /** `wordIndex` is null beside the words. `pageY` is the finger's distance from the top of the window. */
 export type WordPressHandler = (wordIndex: number | null, pageY: number) => void;
@@ -61,10 +62,23 @@ const WordSpan = memo(function WordSpan({ word, wordKind, spaceKind, onTouch }: 
 
 function WordSpans({ row, onTouch }: { row: TextRow; onTouch: (wordIndex: number) => void }): ReactElement[] {
   const words = useMemo(() => getRowWords(row), [row]);
-  const { wordKinds, spaceKinds } = paintWords(row, useLiveMarks(row));
+  const { highlightMarks, hitMarks } = useStaticMarks(row);
+  const { wordKinds, spaceKinds } = paintWords(row, [...highlightMarks, ...hitMarks, ...useLiveMarks(row)]);
   return words.map((word, index) => (
     <WordSpan key={index} word={word} wordKind={wordKinds[index]} spaceKind={spaceKinds[index]} onTouch={onTouch} />
   ));
+}
+
+function NoteBadges({ row }: { row: TextRow }): ReactElement[] {
+  return useStaticMarks(row)
+    .highlightMarks.filter(({ hasNote, firstWordIndex }) => hasNote && firstWordIndex >= row.firstWordIndex)
+    .map(({ id, kind, firstWordIndex }) => (
+      <NoteBadge
+        key={id}
+        color={kind}
+        position={{ right: -SPACING.lg, top: `${getWordFraction(row, firstWordIndex) * 100}%` }}
+      />
+    ));
 }
 
 interface TextBlockProps {
@@ -84,9 +98,7 @@ export const TextBlock = memo(function TextBlock({
   const isReversed = isRightToLeft(text);
   const style = getBlockStyle(row, typeface, useTheme(), isReversed);
   const touchedWordIndex = useRef<number | null>(null);
-  const [noteTouch] = useState(() => (wordIndex: number | null) => void (touchedWordIndex.current = wordIndex));
-  const reportTo = (handler: WordPressHandler) => (event: GestureResponderEvent) =>
-    handler(touchedWordIndex.current, event.nativeEvent.pageY);
+  const noteTouch = useCallback((wordIndex: number | null) => void (touchedWordIndex.current = wordIndex), []);
 
   return (
     <View
@@ -99,8 +111,8 @@ export const TextBlock = memo(function TextBlock({
         accessible={false}
         tabIndex={-1}
         delayLongPress={LONG_PRESS_DELAY_MS}
-        onPress={reportTo(onPress)}
-        onLongPress={reportTo(onLongPress)}
+        onPress={({ nativeEvent }) => onPress(touchedWordIndex.current, nativeEvent.pageY)}
+        onLongPress={({ nativeEvent }) => onLongPress(touchedWordIndex.current, nativeEvent.pageY)}
         style={[styles.row, style.row]}
       >
         <View style={[styles.box, isReversed && styles.reversed, style.box]}>
@@ -113,6 +125,7 @@ export const TextBlock = memo(function TextBlock({
             {getRowIndentation(row)}
             <WordSpans row={row} onTouch={noteTouch} />
           </Text>
+          <NoteBadges row={row} />
         </View>
       </Pressable>
     </View>

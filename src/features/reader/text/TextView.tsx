@@ -9,10 +9,12 @@ import type { ReadingText } from '../../../domain/readingText/ReadingText';
 import { useSetting } from '../../../stores/settings';
 import { READING_LINE_HEIGHT, SPACING } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
+import { SelectionToolbar, type ToolbarAnchor } from '../selection/SelectionToolbar';
 import { TextStatus } from '../sheets/TextStatus';
 import { TextBlock } from './TextBlock';
 import { useTextRows, type TextRows } from './useTextRows';
 import { useTextScroll } from './useTextScroll';
+import { useTextSelection } from './useTextSelection';
 
 /** More chunks are loaded when either end of the rows is within this many screens. */
 const LOAD_AHEAD_SCREENS = 3;
@@ -26,27 +28,36 @@ interface TextViewProps {
 
 type TextListProps = TextViewProps & { text: ReadingText; startWordIndex: number; source: TextRows; rows: TextRow[] };
 
+function TextSelectionToolbar(props: { anchor: ToolbarAnchor | null; frame: Frame }): ReactElement | null {
+  // The highlighter's first word waits for its last, and needs no toolbar.
+  const selection = useReaderState((state) =>
+    state.highlighterColor && !state.selection?.highlightId ? null : state.selection,
+  );
+  return selection && <SelectionToolbar {...props} selection={selection} />;
+}
+
 function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomInset }: TextListProps): ReactElement {
-  const reader = useReader();
   const list = useRef<FlashListRef<TextRow>>(null);
   const fontFamily = useSetting('fontFamily');
   const fontSize = useSetting('fontSize');
   const typeface = useMemo(() => ({ fontFamily, fontSize }), [fontFamily, fontSize]);
   const [initialIndex] = useState(() => findRowIndex(rows, startWordIndex));
+  const lineHeight = fontSize * READING_LINE_HEIGHT;
+  const { anchor, onPress, onLongPress, releaseAnchor } = useTextSelection(lineHeight);
   const scroll = useTextScroll({
     list,
     text,
     rows,
     hasEnd: source.hasEnd,
     frame,
-    lineHeight: fontSize * READING_LINE_HEIGHT,
+    lineHeight,
     layoutKey: `${fontFamily} ${fontSize} ${frame.width}`,
   });
   const renderRow = useCallback(
     ({ item }: { item: TextRow }) => (
-      <TextBlock row={item} typeface={typeface} onPress={reader.toggleBars} onLongPress={reader.toggleBars} />
+      <TextBlock row={item} typeface={typeface} onPress={onPress} onLongPress={onLongPress} />
     ),
-    [typeface, reader],
+    [typeface, onPress, onLongPress],
   );
 
   return (
@@ -61,7 +72,10 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
         getItemType={getRowKind}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         onLoad={scroll.onLoad}
-        onScroll={scroll.onScroll}
+        onScroll={(event) => {
+          releaseAnchor();
+          scroll.onScroll(event);
+        }}
         onStartReached={scroll.isPositioned ? source.loadPrevious : undefined}
         onStartReachedThreshold={LOAD_AHEAD_SCREENS}
         onEndReached={source.loadNext}
@@ -70,6 +84,7 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
         ListHeaderComponent={<View style={{ height: topInset + SPACING.sm }} />}
         ListFooterComponent={<View style={{ height: bottomInset + 2 * SPACING.xxl }} />}
       />
+      <TextSelectionToolbar anchor={anchor} frame={frame} />
     </View>
   );
 }
