@@ -1,11 +1,12 @@
 import { ENGINE_PAYLOAD_BYTES } from '../../src/domain/engineMessages';
-import type { TextBatch } from '../../src/domain/pdfEngine';
+import type { TextBatch, TextOutcome } from '../../src/domain/pdfEngine';
 import { ReadingTextBuilder } from '../../src/domain/readingText/builder';
 import type { TextFile } from '../../src/domain/readingText/format';
 import { DocumentFlow } from './flow/documentFlow';
 import { buildPage } from './layout/buildPage';
 import type { Page } from './layout/types';
 import type { PdfFile } from './pdfium/PdfFile';
+import { hasLostContent } from './pdfium/lostContent';
 import { readPage } from './pdfium/readPage';
 
 /** The engine answers this often, so that progress shows and other requests get their turn. */
@@ -20,8 +21,9 @@ export class TextExtraction {
   private readonly flow = new DocumentFlow((block) => this.builder.addBlock(block));
   private pendingLength = 0;
   private readPageCount = 0;
-  private failedPageCount = 0;
-  private wordCount: number | null = null;
+  private hasFailedPage = false;
+  private hasGraphics = false;
+  private result: TextBatch['result'] = null;
 
   constructor(
     private readonly file: PdfFile,
@@ -39,18 +41,23 @@ export class TextExtraction {
       const pageNumber = ++this.readPageCount;
       const page = skippedPages.includes(pageNumber) ? null : await this.loadPage(pageNumber);
       if (page) this.flow.addPage(page);
-      else this.failedPageCount++;
+      this.hasFailedPage ||= !page;
+      this.hasGraphics ||= !!page?.graphics.length;
       if (performance.now() >= deadline) break;
     }
-    if (this.readPageCount === this.pageCount && this.wordCount === null) {
+    if (this.readPageCount === this.pageCount && !this.result) {
       this.flow.finish();
-      this.wordCount = this.builder.finish().wordCount;
+      const { wordCount } = this.builder.finish();
+      this.result = { wordCount, outcome: wordCount > 0 ? 'ready' : this.explainMissingText() };
     }
 
     const files = this.takeFiles();
-    const { readPageCount, failedPageCount, wordCount } = this;
-    const isComplete = wordCount !== null && this.files.length === 0;
-    return { files, readPageCount, totals: isComplete ? { wordCount, failedPageCount } : null };
+    return { files, readPageCount: this.readPageCount, result: this.files.length === 0 ? this.result : null };
+  }
+
+  private explainMissingText(): TextOutcome {
+    if (this.hasGraphics) return 'noText';
+    return this.hasFailedPage || hasLostContent(this.file.bytes) ? 'corrupt' : 'noText';
   }
 
   private async loadPage(pageNumber: number): Promise<Page | null> {

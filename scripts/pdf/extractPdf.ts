@@ -3,7 +3,7 @@ import type { PdfRefusal, TextBatch } from '../../src/domain/pdfEngine';
 import { MAX_PDF_BYTES } from '../../src/domain/pdfInfo';
 import { isFlowKind, type BlockKind, type TextFile } from '../../src/domain/readingText/format';
 import { ReadingText } from '../../src/domain/readingText/ReadingText';
-import { classifyTotals, openPdf, type PdfEngine } from '../../src/services/pdfEngineClient';
+import { openPdf, type PdfEngine } from '../../src/services/pdfEngineClient';
 
 export interface ExtractedPdf {
   outcome: PdfRefusal | 'tooLarge' | 'ready' | 'noText';
@@ -37,8 +37,8 @@ async function extractOpenPdf(engine: PdfEngine, fileId: string, pageCount: numb
   do {
     batch = await engine.request('extractText', { fileId, lastPage: pageCount, skippedPages: [] });
     files.push(...batch.files);
-  } while (!batch.totals);
-  return { outcome: classifyTotals(batch.totals, pageCount), pageCount, files };
+  } while (!batch.result);
+  return { outcome: batch.result.outcome, pageCount, files };
 }
 
 export function openReadingText(files: readonly TextFile[]): Promise<ReadingText> {

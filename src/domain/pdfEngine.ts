@@ -3,6 +3,8 @@ import type { OutlineEntry, TextFile } from './readingText/format';
 
 export type PdfRefusal = 'passwordRequired' | 'corrupt' | 'tooManyPages';
 
+export type TextOutcome = 'ready' | 'noText' | 'corrupt';
+
 export interface PdfSummary {
   info: PdfInfo;
   /** The PDF's own title, or an empty string. */
@@ -13,8 +15,8 @@ export interface PdfSummary {
 export interface TextBatch {
   files: TextFile[];
   readPageCount: number;
-  /** Null until the last batch. `failedPageCount` counts the pages that could not be read. */
-  totals: { wordCount: number; failedPageCount: number } | null;
+  /** Null until the last batch. */
+  result: { outcome: TextOutcome; wordCount: number } | null;
 }
 
 /** The requests that the PDF engine answers. Each is bounded in time and size; several files can be open at once. */

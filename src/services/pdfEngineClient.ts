@@ -1,5 +1,5 @@
 import { ENGINE_PAYLOAD_BYTES } from '../domain/engineMessages';
-import type { PdfEngineMethods, PdfRefusal, TextBatch } from '../domain/pdfEngine';
+import type { PdfEngineMethods, PdfRefusal } from '../domain/pdfEngine';
 
 export interface PdfEngine {
   request<Method extends keyof PdfEngineMethods>(
@@ -31,13 +31,4 @@ export async function openPdf(
     });
   }
   return engine.request('openFile', { fileId });
-}
-
-/** The outcome of an extraction that ran to its end. */
-export function classifyTotals(
-  totals: NonNullable<TextBatch['totals']>,
-  pageCount: number,
-): 'ready' | 'noText' | 'corrupt' {
-  if (totals.wordCount > 0) return 'ready';
-  return totals.failedPageCount === pageCount ? 'corrupt' : 'noText';
 }

@@ -1,4 +1,5 @@
 import { isFlowKind } from '../../../src/domain/readingText/format';
+import { isComplexScript } from '../layout/characters';
 import { getWidth, isSameSize } from '../layout/geometry';
 import { hasRoomForWord } from '../layout/paragraphs';
 import { endsSentence, LOWERCASE_START } from '../layout/patterns';
@@ -80,6 +81,9 @@ function continuesParagraph(previous: Block, next: Block): boolean {
       firstLine.left < lastLine.left + lastLine.fontSize
     );
   }
+  // A script without case shows an unfinished sentence only by its missing punctuation.
+  if (isNextLine && isComplexScript(firstLine.text.charCodeAt(0)))
+    return isOpen(previous) && isFull && !isIndented(next);
   if (!isNewColumn || !isFull || isIndented(next) || firstLine.hasDropCap) return false;
   if (isOpen(previous)) return previous.lines.length > 1 || next.lines.length > 1 || endsSentence(firstLine.text);
   // Where paragraphs are indented, a line that is not indented continues one.

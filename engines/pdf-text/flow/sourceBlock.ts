@@ -10,6 +10,7 @@ const BOX_ASCENT_EMS = 0.88;
 const BOX_DESCENT_EMS = 0.26;
 /** The advance of a monospaced character, for turning indentation into spaces. */
 const MONOSPACE_ADVANCE_EMS = 0.6;
+const MAX_INDENT_LENGTH = 40;
 
 /** `length` units of a block's text, from `start`, are those of `line` from `lineStart`. */
 interface Span {
@@ -24,16 +25,20 @@ export function createSourceBlock(parts: Block[], vocabulary: Vocabulary, level?
   const { kind, left } = parts[0]!;
   const lines = parts.length === 1 ? parts[0]!.lines : parts.flatMap((part) => part.lines);
   const spans: Span[] = [];
-  let text = '';
+  const pieces: string[] = [];
+  let length = 0;
+  const appendText = (piece: string): void => {
+    pieces.push(piece);
+    length += piece.length;
+  };
   lines.forEach((line, index) => {
     const next = lines[index + 1];
     let lineStart = 0;
     let lineEnd = line.text.length;
     let separator = '';
     if (kind === 'code') {
-      text += ' '.repeat(
-        Math.min(40, Math.max(0, Math.round((line.left - left) / (MONOSPACE_ADVANCE_EMS * line.fontSize)))),
-      );
+      const indent = Math.round((line.left - left) / (MONOSPACE_ADVANCE_EMS * line.fontSize));
+      appendText(' '.repeat(Math.min(MAX_INDENT_LENGTH, Math.max(0, indent))));
       separator = '\n';
     } else if (kind === 'table' || kind === 'runningHeader') {
       separator = ' ';
@@ -44,11 +49,12 @@ export function createSourceBlock(parts: Block[], vocabulary: Vocabulary, level?
     }
     if (line.text.charCodeAt(lineEnd - 1) === 0xad) lineEnd--;
     if (line.hasDropCap && isDropCapWord(line.text, vocabulary)) {
-      spans.push({ start: text.length, length: 1, line, lineStart });
-      text += `${line.text[lineStart++]} `;
+      spans.push({ start: length, length: 1, line, lineStart });
+      appendText(`${line.text[lineStart++]} `);
     }
-    spans.push({ start: text.length, length: lineEnd - lineStart, line, lineStart });
-    text += line.text.slice(lineStart, lineEnd) + (next ? separator : '');
+    spans.push({ start: length, length: lineEnd - lineStart, line, lineStart });
+    appendText(line.text.slice(lineStart, lineEnd));
+    if (next) appendText(separator);
   });
 
   let spanIndex = 0;
@@ -61,7 +67,7 @@ export function createSourceBlock(parts: Block[], vocabulary: Vocabulary, level?
     }
     return boxes;
   };
-  return { kind, text, level, getBoxes };
+  return { kind, text: pieces.join(''), level, getBoxes };
 }
 
 function getBox(span: Span, start: number, end: number): PageBox {

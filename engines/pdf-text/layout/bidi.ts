@@ -31,7 +31,7 @@ export function sortVisually(characters: Characters): Characters {
   const { count, codePoints, lefts, rights, baselines, spaces, spaceCentres, styles } = characters;
   const sorted = allocateCharacters(count);
   const appendCharacter = (index: number, left: number, right: number, baseline: number, space: number): void => {
-    sorted.styles.push(styles[index]!);
+    sorted.styles[sorted.count] = styles[index]!;
     sorted.codePoints[sorted.count] = codePoints[index]!;
     sorted.lefts[sorted.count] = left;
     sorted.rights[sorted.count] = right;

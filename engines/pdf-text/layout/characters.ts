@@ -1,7 +1,7 @@
-import type { Characters } from './types';
+import type { Characters, TextStyle } from './types';
 
 export const NO_SPACE = 0;
-/** The file draws it, or PDFium has added it for a gap. Only spaces beside a complex script are told apart. */
+/** The file draws it, or PDFium has added it for a gap. The two are told apart only on a page with a complex script. */
 export const UNVERIFIED_SPACE = 1;
 export const DRAWN_SPACE = 2;
 
@@ -9,15 +9,17 @@ export const DRAWN_SPACE = 2;
 export const FIRST_COMPLEX_SCRIPT = 0x590;
 
 export function allocateCharacters(capacity: number): Characters {
+  // One buffer, because allocating it costs more than filling it.
+  const buffer = new ArrayBuffer(21 * capacity);
   return {
     count: 0,
-    codePoints: new Uint32Array(capacity),
-    lefts: new Float32Array(capacity),
-    rights: new Float32Array(capacity),
-    baselines: new Float32Array(capacity),
-    spaces: new Uint8Array(capacity),
-    spaceCentres: new Float32Array(capacity),
-    styles: [],
+    codePoints: new Uint32Array(buffer, 0, capacity),
+    lefts: new Float32Array(buffer, 4 * capacity, capacity),
+    rights: new Float32Array(buffer, 8 * capacity, capacity),
+    baselines: new Float32Array(buffer, 12 * capacity, capacity),
+    spaceCentres: new Float32Array(buffer, 16 * capacity, capacity),
+    spaces: new Uint8Array(buffer, 20 * capacity, capacity),
+    styles: new Array<TextStyle>(capacity),
   };
 }
 

@@ -139,6 +139,6 @@ function isGutter(sorted: Fragment[], index: number, next: Fragment, em: number)
     rightEdges.filter((edge) => edge - right < tolerance).length,
   );
   if (rowCount >= 2 && (alignedCount >= 3 || (alignedCount === 2 && widthEms > 1.5))) return true;
-  if (rowCount >= 4 && widthEms > 1.2) return true;
+  if ((rowCount >= 4 && widthEms > 1.2) || (rowCount === 3 && widthEms > WIDE_GAP_EMS)) return true;
   return next.left - fragment.right > WIDE_GAP_EMS * em && !isSpanned;
 }

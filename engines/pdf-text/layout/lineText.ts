@@ -1,24 +1,22 @@
-/** Collects the UTF-16 units of one line after another, and the left and right x of each, in buffers that a page shares. */
+/** Collects the UTF-16 units of one line after another, and the left and right x of each in a buffer that a page shares. */
 export class LineTextWriter {
-  private units: Uint16Array;
+  private units: number[] = [];
   private edges: Float32Array;
-  private start = 0;
-  private end = 0;
+  private edgeCount = 0;
 
   constructor(capacity: number) {
-    this.units = new Uint16Array(capacity);
     this.edges = new Float32Array(2 * capacity);
   }
 
   get length(): number {
-    return this.end - this.start;
+    return this.units.length;
   }
 
   appendUnit(unit: number, left: number, right: number): void {
-    if (this.end === this.units.length) this.growBuffers();
-    this.units[this.end] = unit;
-    this.edges[2 * this.end] = left;
-    this.edges[2 * this.end++ + 1] = right;
+    if (this.edgeCount === this.edges.length) this.growBuffer();
+    this.units.push(unit);
+    this.edges[this.edgeCount++] = left;
+    this.edges[this.edgeCount++] = right;
   }
 
   appendText(text: string, left: number, right: number): void {
@@ -26,26 +24,24 @@ export class LineTextWriter {
   }
 
   removeLastUnit(): number {
-    return this.units[--this.end]!;
+    this.edgeCount -= 2;
+    return this.units.pop()!;
   }
 
   /** Returns the current line and starts the next. */
   takeLine(): LineText {
-    const { start, end } = this;
-    this.start = end;
-    let text = '';
-    for (let offset = start; offset < end; offset += MAX_ARGUMENT_COUNT) {
-      const units = this.units.subarray(offset, Math.min(end, offset + MAX_ARGUMENT_COUNT));
-      text += Reflect.apply(String.fromCharCode, null, units) as string;
-    }
-    return { text, edges: this.edges.subarray(2 * start, 2 * end) };
+    const { units, edgeCount } = this;
+    this.units = [];
+    const text =
+      units.length <= MAX_ARGUMENT_COUNT
+        ? String.fromCharCode(...units)
+        : units.map((unit) => String.fromCharCode(unit)).join('');
+    return { text, edges: this.edges.subarray(edgeCount - 2 * units.length, edgeCount) };
   }
 
-  private growBuffers(): void {
-    const { units, edges } = this;
-    this.units = new Uint16Array(2 * units.length + 1);
-    this.edges = new Float32Array(2 * this.units.length);
-    this.units.set(units);
+  private growBuffer(): void {
+    const { edges } = this;
+    this.edges = new Float32Array(2 * edges.length + 2);
     this.edges.set(edges);
   }
 }
@@ -58,7 +54,7 @@ export interface LineText {
 }
 
 const MAX_ARGUMENT_COUNT = 8192;
-const DOT_LEADER = / ?(?:[.·…] ?){5,}/;
+const DOT_LEADER = /(?:[.·…] ?){5,}/;
 
 /** Returns the units of a line at `indexes`, in that order. */
 export function selectUnits({ text, edges }: LineText, indexes: number[]): LineText {
@@ -73,12 +69,13 @@ export function collapseDotLeader(line: LineText): LineText {
   const { text, edges } = line;
   const match = DOT_LEADER.exec(text);
   if (!match) return line;
+  const start = text.slice(0, match.index).trimEnd().length;
   const end = match.index + match[0].length;
   const [left, right] = [edges[2 * match.index]!, edges[2 * end - 1]!];
   return {
-    text: `${text.slice(0, match.index)} … ${text.slice(end)}`.trimEnd(),
+    text: `${text.slice(0, start)} … ${text.slice(end)}`.trimEnd(),
     edges: Float32Array.from([
-      ...edges.subarray(0, 2 * match.index),
+      ...edges.subarray(0, 2 * start),
       left,
       left,
       left,

@@ -15,19 +15,18 @@ const MAX_RULE_COUNT = 300;
 
 type BandKind = 'cells' | 'title' | 'text';
 
-/** Finds the areas between three or more horizontal rules of one length that have rows of cells between them. */
+/** Finds the areas between horizontal rules of one length that have rows of cells between them. */
 export function findRuledAreas(lines: Line[], proseLines: Set<Line>, graphics: Graphic[]): Rectangle[] {
   const areas: Rectangle[] = [];
   const uprights = graphics.filter(
     (graphic) => graphic.kind === 'shape' && getWidth(graphic) < SEGMENT_TOLERANCE_POINTS,
   );
   for (const rules of groupByExtent(joinSegments(graphics.filter(({ kind }) => kind === 'rule')))) {
-    if (rules.length < 3) continue;
     let bands: (Rectangle & { kind: BandKind; cellRowCount: number })[] = [];
     const closeArea = (): void => {
       while (bands.at(-1)?.kind === 'title') bands.pop();
       const cellRowCount = bands.reduce((sum, band) => sum + band.cellRowCount, 0);
-      if (bands.length >= 2 && cellRowCount >= 2) areas.push(getBounds(bands));
+      if (cellRowCount >= (bands.length > 1 ? 2 : 3)) areas.push(getBounds(bands));
       bands = [];
     };
     for (let index = 1; index < rules.length; index++) {

@@ -1,145 +1,198 @@
 import {
   allocateCharacters,
   DRAWN_SPACE,
-  FIRST_COMPLEX_SCRIPT,
   isComplexScript,
   isUnspacedScript,
   UNVERIFIED_SPACE,
 } from '../layout/characters';
-import { turnSize } from '../layout/geometry';
 import type { Characters, TextStyle } from '../layout/types';
-import { readFloats } from './loadPdfium';
 import type { Pdfium } from './loadPdfium';
 import type { CropBox } from './pageGeometry';
 import { createStyleReader } from './readStyles';
 
+const HYPHEN = 0x2d;
+const MAX_WORD_LENGTH = 40;
+const MAX_CODE_POINT = 0x10ffff;
+/** The middle of a lower-case letter is about this far above the baseline. */
+const CENTRE_HEIGHT_EMS = 0.3;
+
 /** PDFium puts one of these in place of a hyphen at the end of a line. */
 const isLineEndHyphen = (codePoint: number): boolean => codePoint === 0x02 || codePoint === 0xfffe;
+/** Leaves out the grave accent, which TeX draws over a letter. */
+const isPlainAscii = (codePoint: number): boolean => codePoint > 0x20 && codePoint < 0x7f && codePoint !== 0x60;
 
 function isWhiteSpace(codePoint: number): boolean {
-  if (codePoint <= 0x20) return codePoint === 0x20 || codePoint === 0x09;
+  if (codePoint < 0xa0) return codePoint === 0x20 || codePoint === 0x09;
   return (
-    codePoint === 0xa0 || (codePoint >= 0x2000 && (codePoint <= 0x200a || codePoint === 0x202f || codePoint === 0x3000))
+    codePoint === 0xa0 || (codePoint >= 0x2000 && codePoint <= 0x200a) || codePoint === 0x202f || codePoint === 0x3000
   );
 }
 
 /** Reads the characters whose centre is inside the crop box. PDFium also returns those outside it. */
 export function readCharacters(pdfium: Pdfium, textPage: number, crop: CropBox): Characters {
-  const { native, runtime, scratch } = pdfium;
-  const { FPDFText_GetUnicode, FPDFText_GetTextObject, FPDFText_GetLooseCharBox, FPDFText_GetCharOrigin } = native;
-  const totalCount = Math.max(0, native.FPDFText_CountChars(textPage));
-  const characters = allocateCharacters(totalCount);
-  const { codePoints, lefts, rights, baselines, spaces, styles } = characters;
-  const readStyle = createStyleReader(pdfium, textPage);
-  const turnedCrop = turnSize(crop, 1);
-  const originAddress = scratch + 16;
-  const boxIndex = scratch >> 2;
-  const originIndex = originAddress >> 3;
+  return new CharacterReader(pdfium, textPage, crop).readAll();
+}
 
-  let floats = runtime.HEAPF32;
-  let doubles = runtime.HEAPF64;
-  let count = 0;
-  let spaceIndex = -1;
-  let hasComplexScript = false;
-  let currentObject = 0;
-  let [x, y, runTop, runBottom] = [0, 0, NaN, NaN];
-  let style: TextStyle | undefined;
-  for (let index = 0; index < totalCount; index++) {
-    let codePoint = FPDFText_GetUnicode(textPage, index);
-    if (codePoint >>> 0 > 0x10ffff) continue;
-    if (isLineEndHyphen(codePoint)) codePoint = 0x2d;
-    else if (isWhiteSpace(codePoint)) {
-      spaceIndex = index;
-      continue;
+class CharacterReader {
+  private readonly characters: Characters;
+  /** PDFium's characters, white space included. */
+  private readonly codePoints: Uint32Array;
+  private readonly readStyle: (index: number, textObject: number) => TextStyle;
+  private hasComplexScript = false;
+  private textObject = 0;
+  private style: TextStyle | undefined;
+  private originY = 0;
+  /** Views of the scratch buffer: a box (left, top, right, bottom, with y upwards), then an origin (x, y). */
+  private box = new Float32Array(4);
+  private origin = new Float64Array(2);
+
+  constructor(
+    private readonly pdfium: Pdfium,
+    private readonly textPage: number,
+    private readonly crop: CropBox,
+  ) {
+    const { FPDFText_CountChars, FPDFText_GetUnicode } = pdfium.native;
+    const codePoints = new Uint32Array(Math.max(0, FPDFText_CountChars(textPage)));
+    for (let index = 0; index < codePoints.length; index++) {
+      const codePoint = FPDFText_GetUnicode(textPage, index);
+      codePoints[index] = codePoint;
+      if (codePoint > 0xff && isComplexScript(codePoint)) this.hasComplexScript = true;
     }
-    // The box is left, top, right, bottom, with y upwards. It includes ink that overhangs the origin.
-    FPDFText_GetLooseCharBox(textPage, index, scratch);
-    const boxLeft = floats[boxIndex]!;
-    const boxTop = floats[boxIndex + 1]!;
-    const boxRight = floats[boxIndex + 2]!;
-    const boxBottom = floats[boxIndex + 3]!;
-    // Within a word, a box as tall as the last has its font and baseline too, which saves half of the calls.
-    const isSameRun =
-      boxTop === runTop &&
-      boxBottom === runBottom &&
-      spaceIndex < 0 &&
-      codePoint < FIRST_COMPLEX_SCRIPT &&
-      style?.direction === 0;
-    if (isSameRun) x = boxLeft;
-    else {
-      const textObject = FPDFText_GetTextObject(textPage, index);
-      // The line breaks that PDFium adds have no text object.
-      if (textObject === 0) continue;
-      if (textObject !== currentObject) {
-        currentObject = textObject;
-        style = readStyle(index, textObject);
-        floats = runtime.HEAPF32;
-        doubles = runtime.HEAPF64;
+    this.codePoints = codePoints;
+    this.characters = allocateCharacters(codePoints.length);
+    this.readStyle = createStyleReader(pdfium, textPage);
+  }
+
+  readAll(): Characters {
+    const { codePoints } = this;
+    let spaceIndex = -1;
+    for (let index = 0; index < codePoints.length; index++) {
+      const codePoint = codePoints[index]!;
+      if (isWhiteSpace(codePoint)) spaceIndex = index;
+      else if (
+        codePoint <= MAX_CODE_POINT &&
+        this.readCharacter(index, isLineEndHyphen(codePoint) ? HYPHEN : codePoint)
+      ) {
+        if (spaceIndex >= 0) this.recordSpace(spaceIndex);
+        spaceIndex = -1;
+        if (isPlainAscii(codePoint) && !this.hasComplexScript) index = this.readRestOfWord(index);
       }
-      FPDFText_GetCharOrigin(textPage, index, originAddress, originAddress + 8);
-      x = doubles[originIndex]!;
-      y = doubles[originIndex + 1]!;
-      runTop = boxTop;
-      runBottom = boxBottom;
     }
-    if (!style) continue;
+    return this.characters;
+  }
+
+  /** Returns whether the character is visible, and so was added. */
+  private readCharacter(index: number, codePoint: number): boolean {
+    const { pdfium, textPage, crop } = this;
+    const { native, scratch } = pdfium;
+    const textObject = native.FPDFText_GetTextObject(textPage, index);
+    // The line breaks that PDFium adds have no text object.
+    if (textObject === 0) return false;
+    const isNewObject = textObject !== this.textObject;
+    if (isNewObject) this.startObject(index, textObject);
+    const { box, origin } = this;
+    const style = this.style!;
+
+    // The box includes ink that overhangs the origin. A horizontal text object has one baseline.
+    native.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    let x = box[0]!;
+    if (isNewObject || this.hasComplexScript || style.direction !== 0) {
+      native.FPDFText_GetCharOrigin(textPage, index, scratch + 16, scratch + 24);
+      x = origin[0]!;
+      this.originY = origin[1]!;
+    }
+    const y = this.originY;
 
     let left: number, right: number, baseline: number;
     if (style.direction === 0) {
       // The characters of one shaped glyph share an origin, which keeps them together.
-      left = (isComplexScript(codePoint) && !isUnspacedScript(codePoint) ? x : Math.max(x, boxLeft)) - crop.left;
-      right = boxRight - crop.left;
+      left = (isComplexScript(codePoint) && !isUnspacedScript(codePoint) ? x : Math.max(x, box[0]!)) - crop.left;
+      right = box[2]! - crop.left;
       baseline = crop.top - y;
     } else if (style.direction === 1) {
-      left = crop.top - Math.min(y, boxTop);
-      right = crop.top - boxBottom;
+      left = crop.top - Math.min(y, box[1]!);
+      right = crop.top - box[3]!;
       baseline = crop.right - x;
     } else if (style.direction === 2) {
-      left = crop.right - Math.min(x, boxRight);
-      right = crop.right - boxLeft;
+      left = crop.right - Math.min(x, box[2]!);
+      right = crop.right - box[0]!;
       baseline = y - crop.bottom;
     } else {
-      left = Math.max(y, boxBottom) - crop.bottom;
-      right = boxTop - crop.bottom;
+      left = Math.max(y, box[3]!) - crop.bottom;
+      right = box[1]! - crop.bottom;
       baseline = x - crop.left;
     }
-    if (left > right) left = right;
 
-    const frame = style.direction % 2 === 0 ? crop : turnedCrop;
+    const isTurned = style.direction % 2 === 1;
     const centreX = (left + right) / 2;
-    const centreY = baseline - 0.3 * style.fontSize;
-    if (!(centreX >= 0 && centreX <= frame.width && centreY >= 0 && centreY <= frame.height)) continue;
-
-    codePoints[count] = codePoint;
-    lefts[count] = left;
-    rights[count] = right;
-    baselines[count] = baseline;
-    styles.push(style);
-    if (spaceIndex >= 0) {
-      spaces[count] = UNVERIFIED_SPACE;
-      if (isComplexScript(codePoint) || (count > 0 && isComplexScript(codePoints[count - 1]!))) hasComplexScript = true;
-      if (hasComplexScript) verifySpace(pdfium, textPage, spaceIndex, crop, characters, count);
-    }
-    count++;
-    spaceIndex = -1;
+    const centreY = baseline - CENTRE_HEIGHT_EMS * style.fontSize;
+    const isVisible =
+      centreX >= 0 &&
+      centreX <= (isTurned ? crop.height : crop.width) &&
+      centreY >= 0 &&
+      centreY <= (isTurned ? crop.width : crop.height);
+    if (isVisible) this.addCharacter(codePoint, Math.min(left, right), right, baseline);
+    return isVisible;
   }
-  characters.count = count;
-  return characters;
-}
 
-/** Records whether the file draws the space at `spaceIndex`, before character `index`, and where. */
-function verifySpace(
-  pdfium: Pdfium,
-  textPage: number,
-  spaceIndex: number,
-  crop: CropBox,
-  characters: Characters,
-  index: number,
-): void {
-  pdfium.native.FPDFText_GetLooseCharBox(textPage, spaceIndex, pdfium.scratch);
-  const [left = 0, , right = 0] = readFloats(pdfium, 4);
-  // A space that PDFium adds has no width.
-  if (right <= left || characters.styles[index]!.direction !== 0) return;
-  characters.spaces[index] = DRAWN_SPACE;
-  characters.spaceCentres[index] = (left + right) / 2 - crop.left;
+  private startObject(index: number, textObject: number): void {
+    this.textObject = textObject;
+    this.style = this.readStyle(index, textObject);
+    const { buffer } = this.pdfium.runtime.HEAPU8;
+    if (buffer === this.box.buffer) return;
+    this.box = new Float32Array(buffer as ArrayBuffer, this.pdfium.scratch, 4);
+    this.origin = new Float64Array(buffer as ArrayBuffer, this.pdfium.scratch + 16, 2);
+  }
+
+  /**
+   * Adds the rest of an ASCII word in one text object from the box of its last character alone, sharing the width out
+   * evenly: only the ends of such a word are ever used. Returns the index of the last character added.
+   */
+  private readRestOfWord(firstIndex: number): number {
+    const { codePoints, characters, textPage } = this;
+    const { native, scratch } = this.pdfium;
+    let lastIndex = firstIndex;
+    while (
+      lastIndex + 1 < codePoints.length &&
+      lastIndex - firstIndex < MAX_WORD_LENGTH &&
+      isPlainAscii(codePoints[lastIndex + 1]!)
+    )
+      lastIndex++;
+    if (lastIndex - firstIndex < 2 || this.style!.direction !== 0) return firstIndex;
+    if (native.FPDFText_GetTextObject(textPage, lastIndex) !== this.textObject) return firstIndex;
+
+    native.FPDFText_GetLooseCharBox(textPage, lastIndex, scratch);
+    const start = characters.rights[characters.count - 1]!;
+    const end = this.box[2]! - this.crop.left;
+    const advance = (end - start) / (lastIndex - firstIndex);
+    if (!(advance > 0 && advance < this.style!.fontSize && end <= this.crop.width)) return firstIndex;
+    const baseline = characters.baselines[characters.count - 1]!;
+    for (let index = firstIndex + 1, left = start; index <= lastIndex; index++, left += advance) {
+      this.addCharacter(codePoints[index]!, left, left + advance, baseline);
+    }
+    return lastIndex;
+  }
+
+  private addCharacter(codePoint: number, left: number, right: number, baseline: number): void {
+    const { characters } = this;
+    const index = characters.count++;
+    characters.codePoints[index] = codePoint;
+    characters.lefts[index] = left;
+    characters.rights[index] = right;
+    characters.baselines[index] = baseline;
+    characters.styles[index] = this.style!;
+  }
+
+  /** Records the space at `spaceIndex` before the character just added. */
+  private recordSpace(spaceIndex: number): void {
+    const { characters, box } = this;
+    const index = characters.count - 1;
+    characters.spaces[index] = UNVERIFIED_SPACE;
+    if (!this.hasComplexScript || this.style!.direction !== 0) return;
+    this.pdfium.native.FPDFText_GetLooseCharBox(this.textPage, spaceIndex, this.pdfium.scratch);
+    // A space that PDFium adds has no width.
+    if (box[2]! <= box[0]!) return;
+    characters.spaces[index] = DRAWN_SPACE;
+    characters.spaceCentres[index] = (box[0]! + box[2]!) / 2 - this.crop.left;
+  }
 }

@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { BoxEncoder } from './boxCoding';
 import { findCitationRanges } from './citations';
 import {
   BLOCK_SEPARATOR,
-  BOX_SCALE,
   HEADINGS_FILE_NAME,
   MANIFEST_FILE_NAME,
   READING_TEXT_FORMAT_VERSION,
@@ -11,7 +11,6 @@ import {
   getChunkFileName,
   isFlowKind,
   type BlockKind,
-  type ChunkBoxes,
   type OffsetRange,
   type OutlineEntry,
   type PageBox,
@@ -49,14 +48,10 @@ function createChunk(firstWordIndex: number, firstOffset: number): TextChunk {
   };
 }
 
-function scaleCoordinate(fraction: number): number {
-  return Math.min(BOX_SCALE, Math.max(0, Math.round(fraction * BOX_SCALE)));
-}
-
 /** Turns blocks, in reading order, into the files of a reading text. Each file goes to `emitFile` when complete. */
 export class ReadingTextBuilder {
   private chunk = createChunk(0, 0);
-  private boxes: ChunkBoxes = {};
+  private boxEncoder = new BoxEncoder();
   private lastPage = 1;
   private readonly hasher = sha256.create();
   private readonly headings: OutlineEntry[] = [];
@@ -152,14 +147,9 @@ export class ReadingTextBuilder {
     const pageStarts = isFlow ? this.pageFirstFlowWords : this.pageFirstWords;
     if (pageStarts[this.lastPage - 1] === -1) pageStarts[this.lastPage - 1] = this.chunk.firstWordIndex + localIndex;
 
-    for (const { page, left, top, right, bottom } of boxes) {
-      (this.boxes[page] ??= []).push(
-        localIndex,
-        scaleCoordinate(left),
-        scaleCoordinate(top),
-        scaleCoordinate(right),
-        scaleCoordinate(bottom),
-      );
+    for (const box of boxes) {
+      const { page } = box;
+      this.boxEncoder.addBox(page, localIndex, box);
       if (this.pageFirstChunks[page - 1] === -1) this.pageFirstChunks[page - 1] = chunkIndex;
       this.pageLastChunks[page - 1] = chunkIndex;
     }
@@ -173,9 +163,10 @@ export class ReadingTextBuilder {
     this.chunkFirstOffsets.push(chunk.firstOffset);
     this.hasher.update(utf8ToBytes(chunk.text));
     this.emitFile({ name: getChunkFileName(chunkIndex), content: JSON.stringify(chunk) });
-    if (this.pageCount > 0) this.emitFile({ name: getBoxesFileName(chunkIndex), content: JSON.stringify(this.boxes) });
+    if (this.pageCount > 0)
+      this.emitFile({ name: getBoxesFileName(chunkIndex), content: JSON.stringify(this.boxEncoder.boxes) });
     this.chunk = createChunk(chunk.firstWordIndex + chunk.wordStarts.length, chunk.firstOffset + chunk.text.length);
-    this.boxes = {};
+    this.boxEncoder = new BoxEncoder();
   }
 }
 

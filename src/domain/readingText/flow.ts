@@ -19,6 +19,13 @@ export interface FlowOptions {
 
 const LETTER_OR_NUMBER = /[\p{L}\p{N}]/u;
 
+const EMPTY_BRACKETS = /\(\)|\[\]|<>/g;
+
+function appendPunctuation(word: string, punctuation: string): string {
+  if (/[.!?]$/.test(word) && punctuation === '.') return word;
+  return (/^[.,;:!?)]/.test(punctuation) ? word.replace(/[,;:]$/, '') : word) + punctuation;
+}
+
 /** Marks the code units of `chunk.text` that belong to a citation. */
 function createCitationMask(chunk: TextChunk): Uint8Array {
   const mask = new Uint8Array(chunk.text.length);
@@ -36,7 +43,8 @@ function readSentenceWords(chunk: TextChunk, first: number, end: number, mask: U
       if (!LETTER_OR_NUMBER.test(text)) {
         // Punctuation after a dropped citation closes the word before it.
         const previous = words.at(-1);
-        if (previous) previous.text = previous.text.replace(/[,;]$/, text ? '' : '$&') + text.replace(/\(\)|\[\]/g, '');
+        const punctuation = text.replace(EMPTY_BRACKETS, '');
+        if (previous && punctuation) previous.text = appendPunctuation(previous.text, punctuation);
         continue;
       }
     }

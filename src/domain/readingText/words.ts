@@ -10,7 +10,7 @@ const OPENING_PUNCTUATION = '（「『《〈【〔“‘(\\[';
 const CLOSING_PUNCTUATION = '。、，．！？；：）」』》〉】〕”’…・';
 
 /** The first code unit at which a token can need more than a split at white space. */
-const FIRST_SPECIAL_CODE_UNIT = /[\u0E01-\uFFFF]/;
+const FIRST_SPECIAL_CODE_UNIT = 0x0e01;
 const HAS_UNSPACED_SCRIPT = new RegExp(`[${UNSPACED}]`, 'u');
 
 /** Scripts without spaces are cut into units of about a word's length, each with its punctuation. */
@@ -26,20 +26,31 @@ const UNSPACED_UNIT = new RegExp(
 /** An em dash ends a word when another word follows it directly. */
 const DASH_SEPARATED_UNIT = /—*[^—]+(?:—+[^\p{L}\p{N}“‘]*)?|—+/gu;
 
+const NON_ASCII_WHITE_SPACE = /\s/;
+
+function isWhiteSpace(code: number): boolean {
+  if (code < 0xa0) return code === 0x20 || (code >= 0x09 && code <= 0x0d);
+  return (code === 0xa0 || code >= 0x1680) && NON_ASCII_WHITE_SPACE.test(String.fromCharCode(code));
+}
+
 /** Finds the words of `text`. They cover every character other than white space, in order. */
 export function splitWords(text: string): OffsetRange[] {
   const words: OffsetRange[] = [];
-  const tokenPattern = /\S+/g;
-  for (let match = tokenPattern.exec(text); match; match = tokenPattern.exec(text)) {
-    const token = match[0];
-    if (!FIRST_SPECIAL_CODE_UNIT.test(token)) {
-      words.push({ start: match.index, end: match.index + token.length });
+  for (let start = 0, end = 0; start < text.length; start = ++end) {
+    let isPlain = true;
+    for (; end < text.length; end += 1) {
+      const code = text.charCodeAt(end);
+      if (isWhiteSpace(code)) break;
+      if (code >= FIRST_SPECIAL_CODE_UNIT) isPlain = false;
+    }
+    if (end === start) continue;
+    if (isPlain) {
+      words.push({ start, end });
       continue;
     }
-    let start = match.index;
+    const token = text.slice(start, end);
     for (const unit of token.match(HAS_UNSPACED_SCRIPT.test(token) ? UNSPACED_UNIT : DASH_SEPARATED_UNIT) ?? []) {
-      words.push({ start, end: start + unit.length });
-      start += unit.length;
+      words.push({ start, end: (start += unit.length) });
     }
   }
   return words;

@@ -45,9 +45,11 @@ export class ExtractionWorker {
   async addDocument(documentId: string): Promise<void> {
     if (documents.get(documentId)?.type !== 'pdf' || !isPending(documentId) || this.jobs.has(documentId)) return;
     const paths = getDocumentPaths(documentId);
-    const fileSize = await getServices().files.getSize(paths.pdf);
+    const { files } = getServices();
+    const [fileSize, coverSize] = await Promise.all([files.getSize(paths.pdf), files.getSize(paths.cover)]);
+    const hasSummary = coverSize !== null && (await files.getSize(paths.info)) !== null;
     if (fileSize === null || this.jobs.has(documentId) || this.unrecordedIds.has(documentId)) return;
-    this.jobs.set(documentId, { documentId, fileSize, hasSummary: false, stopCount: 0, faults: new PageFaults() });
+    this.jobs.set(documentId, { documentId, fileSize, hasSummary, stopCount: 0, faults: new PageFaults() });
     if (!this.isRunning) await this.runJobs();
   }
 
@@ -155,7 +157,7 @@ export class ExtractionWorker {
         await storeSummary(engine, documentId);
         // Set before the cover, so that a first page that stops the engine when drawn is not drawn again.
         job.hasSummary = true;
-        if ((await files.getSize(paths.cover)) === null) await storeCover(engine, documentId);
+        await storeCover(engine, documentId);
       }
       await continueJob(engine, opened.pageCount);
     } finally {

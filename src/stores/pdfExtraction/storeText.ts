@@ -1,5 +1,5 @@
-import type { TextBatch } from '../../domain/pdfEngine';
-import { classifyTotals, type PdfEngine } from '../../services/pdfEngineClient';
+import type { TextBatch, TextOutcome } from '../../domain/pdfEngine';
+import type { PdfEngine } from '../../services/pdfEngineClient';
 import { documents } from '../documents';
 import { useRunningExtraction } from '../extraction';
 import { storeReadingText } from '../readingTexts';
@@ -47,11 +47,11 @@ export async function storeText(
   pageCount: number,
   faults: PageFaults,
   checkpoint: () => Promise<void>,
-): Promise<ReturnType<typeof classifyTotals>> {
-  let batch: TextBatch = { files: [], readPageCount: 0, totals: null };
+): Promise<TextOutcome> {
+  let batch: TextBatch = { files: [], readPageCount: 0, result: null };
   try {
     await storeReadingText(documentId, async (writeFiles) => {
-      while (!batch.totals) {
+      while (!batch.result) {
         const lastPage = faults.startBatch(batch.readPageCount + 1, pageCount);
         batch = await engine.request('extractText', {
           fileId: documentId,
@@ -63,11 +63,11 @@ export async function storeText(
         useRunningExtraction.setState({ documentId, progress: batch.readPageCount / pageCount });
         await checkpoint();
       }
-      if (batch.totals.wordCount === 0) throw new EmptyTextError();
+      if (batch.result.wordCount === 0) throw new EmptyTextError();
     });
   } catch (error) {
     if (!(error instanceof EmptyTextError)) throw error;
   }
-  await documents.update(documentId, { wordCount: batch.totals!.wordCount });
-  return classifyTotals(batch.totals!, pageCount);
+  await documents.update(documentId, { wordCount: batch.result!.wordCount });
+  return batch.result!.outcome;
 }
