@@ -1,6 +1,6 @@
 import { clampNumber, findFloorIndex } from '../numbers';
+import { decodeBoxes } from './boxCoding';
 import {
-  BOX_SCALE,
   HEADINGS_FILE_NAME,
   MANIFEST_FILE_NAME,
   READING_TEXT_FORMAT_VERSION,
@@ -98,16 +98,7 @@ export class ReadingText {
     const boxes: WordBox[] = [];
     for (const chunkIndex of this.findPageChunkIndexes(page)) {
       const values = (await this.loadFile<ChunkBoxes>(getBoxesFileName(chunkIndex)))[page] ?? [];
-      const firstWordIndex = this.manifest.chunkFirstWordIndexes[chunkIndex]!;
-      for (let index = 0; index < values.length; index += 5) {
-        boxes.push({
-          wordIndex: firstWordIndex + values[index]!,
-          left: values[index + 1]! / BOX_SCALE,
-          top: values[index + 2]! / BOX_SCALE,
-          right: values[index + 3]! / BOX_SCALE,
-          bottom: values[index + 4]! / BOX_SCALE,
-        });
-      }
+      boxes.push(...decodeBoxes(values, this.manifest.chunkFirstWordIndexes[chunkIndex]!));
     }
     return boxes;
   }

@@ -65,7 +65,7 @@ export interface TextChunk {
   citationRanges: OffsetRange[];
 }
 
-/** A chunk's boxes by page, five integers a box: chunk word index, left, top, right, bottom. */
+/** A chunk's boxes by page, as `BoxEncoder` writes them. */
 export type ChunkBoxes = Record<number, number[]>;
 
 /** Columns rather than objects, so that the manifest of a long book parses quickly. */

@@ -1,7 +1,7 @@
 import type { OffsetRange } from './format';
 
-const LAST_CHARACTERS = new Set('.!?…。！？؟।"\'”’»)]」』）');
-const SENTENCE_END = /[.!?…。！？؟।]["'”’»)\]」』）]*$/;
+const LAST_CHARACTERS = new Set('.!?…。！？؟।"\'”’»)]」』）⁰¹²³⁴⁵⁶⁷⁸⁹');
+const SENTENCE_END = /[.!?…。！？؟।]["'”’»)\]」』）⁰¹²³⁴-⁹]*$/;
 const STARTS_IN_LOWER_CASE = /^["'“‘([]*\p{Ll}/u;
 const INITIALS = /^["'“‘([]*(?:\p{Lu}\.|(?:\p{L}\.){2,})$/u;
 const ABBREVIATION = /^["'“‘([]*(?:mr|mrs|ms|dr|prof|st|mt|sr|jr|rev|hon|gen|col|capt|lt|sgt|gov|sen|vs|cf|viz|al)\.$/i;
