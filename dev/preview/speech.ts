@@ -3,10 +3,19 @@ import { createDeviceSpeech } from '../../src/services/phone/speech';
 import { exposeControls } from '../controls';
 import { createFakeSpeech } from '../speech.fake';
 
-/** The browser's voices, through the phone's adapter. An automated browser has none, so it gets the silent fake. */
+/** The browser's voices, through the phone's adapter. A browser that is automated or has none gets the silent fake. */
 export function createPreviewSpeech(): SpeechService {
-  if (!navigator.webdriver) return createDeviceSpeech();
-  const speech = createFakeSpeech();
-  exposeControls('speech', speech);
-  return speech;
+  const fakeSpeech = createFakeSpeech();
+  exposeControls('speech', fakeSpeech);
+  if (navigator.webdriver) return fakeSpeech;
+
+  const browserSpeech = createDeviceSpeech();
+  const chooseSpeech = (): SpeechService => (speechSynthesis.getVoices().length > 0 ? browserSpeech : fakeSpeech);
+  // The first call makes the browser load its voices.
+  speechSynthesis.getVoices();
+  return {
+    listVoices: () => chooseSpeech().listVoices(),
+    speak: (request, listener) => chooseSpeech().speak(request, listener),
+    stop: () => [browserSpeech, fakeSpeech].forEach((speech) => speech.stop()),
+  };
 }

@@ -13,17 +13,19 @@ import { READING_FONT_FAMILIES } from '../../theme/tokens';
 const LINE_HEIGHT = 25;
 const MAX_FONT_SCALE = 1.3;
 const MAX_LINE_COUNT = 5;
-/** On each side of the flash. A line of a narrow phone holds about five words. */
-const CONTEXT_WORDS_PER_LINE = 2;
+/** A line of a narrow phone holds about five words. */
+const CONTEXT_WORDS_PER_LINE = 4;
 
-/** The sentence's text on each side of the flash, with the spaces that join them, cut short with an ellipsis. */
+/** Up to `wordCount` words of the sentence round the flash, with the spaces that join them to it. */
 function getContext({ sentence, words }: Flash, wordCount: number): { before: string; after: string } {
   const start = sentence.words.indexOf(words[0]!);
   const end = start + words.length;
-  const before = joinFlowWords(sentence.words.slice(Math.max(0, start - wordCount), start));
-  const after = joinFlowWords(sentence.words.slice(end, end + wordCount));
-  const prefix = start > wordCount ? '…' : '';
-  const suffix = end + wordCount < sentence.words.length ? '…' : '';
+  const afterCount = Math.min(sentence.words.length - end, Math.max(wordCount / 2, wordCount - start));
+  const first = Math.max(0, start - (wordCount - afterCount));
+  const before = joinFlowWords(sentence.words.slice(first, start));
+  const after = joinFlowWords(sentence.words.slice(end, end + afterCount));
+  const prefix = first > 0 ? '…' : '';
+  const suffix = end + afterCount < sentence.words.length ? '…' : '';
   return {
     before: `${prefix}${before}${before && words[0]!.hasSpaceBefore ? ' ' : ''}`,
     after: `${sentence.words[end]?.hasSpaceBefore ? ' ' : ''}${after}${suffix}`,

@@ -78,6 +78,11 @@ it('shows the sentence only while paused', async () => {
   expect(screen.queryByText('The boat left before dawn.')).toBeNull();
 });
 
+it('cuts a long sentence to the words round the flash', async () => {
+  await openSpeedReader(documentId, 50);
+  expect(screen.getByText(/^…w0040 .* w0060…$/)).toBeOnTheScreen();
+});
+
 it('pauses in the background', async () => {
   await openSpeedReader(documentId);
   pressButton('Play');

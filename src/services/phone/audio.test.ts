@@ -3,7 +3,6 @@ import { phoneAudio } from './audio';
 
 // expo-audio throws on import under Jest.
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
-jest.mock('../../../assets/silence.wav', () => 1);
 
 let player;
 
