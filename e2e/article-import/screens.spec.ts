@@ -53,13 +53,18 @@ test('refusal screens', async ({ page, site }) => {
   }
 });
 
-test('limit screen', async ({ page, site }) => {
+test('limit screen, from which a reward continues the import', async ({ page, site }) => {
   await openApp(page);
   await importArticle(page, `${site.url}/article/1`);
   await importArticle(page, `${site.url}/article/2`);
   await openImportScreen(page);
-  await page.getByText('Saved to your library').waitFor({ state: 'detached' });
   await submitLink(page, `${site.url}/article/3`);
-  await expect(page.getByText('You’ve reached your import limit')).toBeVisible();
+  await expect(page.getByText('Import limit reached')).toBeVisible();
+  await page.getByText('Saved to your library').waitFor({ state: 'detached' });
   await captureScreen(page, 'import-limit');
+
+  await page.evaluate(() => pagelark.ads.setOutcome('earned'));
+  await getButton(page, 'See your options').click();
+  await getButton(page, /^Watch ad for/).click();
+  await expect(getButton(page, 'Save')).toBeVisible();
 });

@@ -42,8 +42,8 @@ const FAILURES_BY_CODE: Record<string, ImportFailure> = {
   },
   limit_reached: {
     icon: 'hourglass-outline',
-    title: 'You’ve reached your import limit',
-    message: 'The articles you’ve saved are still yours to read.',
+    title: 'Import limit reached',
+    message: 'You’ve used all your imports for now. The articles you’ve saved are still yours to read.',
     remedy: 'getMore',
   },
   content_is_pdf: createUnsupportedFailure(
