@@ -13,13 +13,6 @@ async function createSyncedPair(clockErrorsMs = [0, 0]) {
   return { a, b, credentials, documentId, highlightId };
 }
 
-/** Runs `edit` as if it had been made `minutes` ago. */
-async function editEarlier(device, minutes: number, edit: () => Promise<void>) {
-  device.conditions.clockErrorMs -= minutes * 60_000;
-  await edit();
-  device.conditions.clockErrorMs += minutes * 60_000;
-}
-
 test('a device that opens a document without moving takes the other device’s page', async () => {
   const { a, b, documentId } = await createSyncedPair();
   await a.savePagePosition(documentId, 20);
@@ -36,7 +29,7 @@ test('a device that opens a document without moving takes the other device’s p
 for (const order of ['A first', 'B first']) {
   test(`B’s later edit beats one from A, whose clock is an hour fast, when ${order} syncs`, async () => {
     const [a, b] = await createAccountDevices(process.env.E2E_API_URL!, [HOUR_MS, 0]);
-    await editEarlier(a, 1, () => a.settingRecords.save({ id: 'fontSize', value: 20 }));
+    await a.runAsMinutesAgo(1, () => a.settingRecords.save({ id: 'fontSize', value: 20 }));
     await b.settingRecords.save({ id: 'fontSize', value: 24 });
 
     await (order === 'A first' ? syncInTurn(a, b, a) : syncInTurn(b, a, b));
@@ -119,6 +112,18 @@ test('the same PDF on two devices becomes one document with both sets of annotat
     expect(device.progressRecords.get(document.id)?.position.page).toBe(7);
     expect(await device.files.readText(`documents/${document.id}/original.pdf`)).toBe('%PDF tide tables');
   }
+});
+
+test('an unsent highlight survives its document being merged on another device', async () => {
+  const [a, b] = await createAccountDevices(process.env.E2E_API_URL!, [0, 0]);
+  const survivorId = await a.runAsMinutesAgo(1, () => a.addDocument('%PDF tide tables'));
+  const duplicateId = await b.addDocument('%PDF tide tables');
+  await syncInTurn(b, a);
+  await b.addHighlight(duplicateId, 'unsent');
+
+  await syncInTurn(b, a);
+
+  expect(a.highlights.getGroup(survivorId).map(({ text }) => text)).toEqual(['unsent']);
 });
 
 test('deleting a document removes its files and unsent highlights on the other device', async () => {

@@ -118,6 +118,14 @@ async function createDevice(apiUrl: string, { clockErrorMs = 0 } = {}) {
       }
     },
 
+    /** Makes `write` as if it had been made `minutes` ago. */
+    async runAsMinutesAgo<Result>(minutes: number, write: () => Promise<Result>) {
+      conditions.clockErrorMs -= minutes * 60_000;
+      const result = await write();
+      conditions.clockErrorMs += minutes * 60_000;
+      return result;
+    },
+
     syncAllFiles: () =>
       app.syncFiles(new Set(app.documents.getAll().map(({ id }) => id)), new AbortController().signal),
 

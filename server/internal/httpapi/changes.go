@@ -37,7 +37,7 @@ func (s changeSocket) VisitWatchChangesResponse(w http.ResponseWriter) error {
 	options := &websocket.AcceptOptions{Subprotocols: []string{changesProtocol}, OriginPatterns: []string{"*"}}
 	// Accept sends its own error response.
 	if connection, err := websocket.Accept(w, s.request, options); err == nil {
-		defer connection.CloseNow()
+		defer connection.CloseNow() //nolint:errcheck // The peer may have closed it first.
 		s.forwardChanges(connection.CloseRead(s.request.Context()), connection, changes)
 	}
 	return nil

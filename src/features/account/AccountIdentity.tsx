@@ -85,8 +85,16 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
-  identity: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // The button moves to its own line when the email needs the width.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  identity: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   avatar: {
     width: 44,
     height: 44,
@@ -95,5 +103,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.accentSoft,
   },
-  texts: { flex: 1, gap: 1 },
+  texts: { flexShrink: 1, gap: 1 },
 }));

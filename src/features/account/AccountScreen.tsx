@@ -10,12 +10,18 @@ import type { ScreenProps } from '../../stores/navigation';
 import { cloudFiles, sumBytes } from '../../stores/sync/cloudFiles';
 import { openDownloadSheet } from '../../stores/sync/downloadSheet';
 import { syncNow } from '../../stores/sync/engine';
-import { syncState, useIsSyncOn } from '../../stores/sync/syncState';
+import { syncState, useIsSyncOn, useSyncActivity } from '../../stores/sync/syncState';
 import { reportError, showToast } from '../../stores/toasts';
 import { AccountIdentity } from './AccountIdentity';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SyncRow } from './SyncRow';
 import { useCloudOnlyDocuments } from './useCloudOnlyDocuments';
+
+/** A run with nothing to send leaves the status alone, and the tap would seem to do nothing. */
+function syncWithStatus(): void {
+  useSyncActivity.setState({ recordStatus: 'syncing' });
+  syncNow();
+}
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const account = useAccount();
@@ -41,7 +47,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
       <Section title="Sync">
         <RowCard>
           <SyncRow />
-          {isSyncOn && <Row icon="refresh-outline" title="Sync now" trailing={null} onPress={syncNow} />}
+          {isSyncOn && <Row icon="refresh-outline" title="Sync now" trailing={null} onPress={syncWithStatus} />}
           {isSyncOn && fileQuotaBytes > 0 && (
             <Row
               icon="server-outline"

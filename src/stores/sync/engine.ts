@@ -63,7 +63,7 @@ function startFileLoop(signal: AbortSignal): RetryLoop {
       if (previous.recordStatus === 'waiting' && recordStatus !== 'waiting') loop.runNow();
     }),
   ];
-  for (const stop of stopFunctions) signal.addEventListener('abort', stop);
+  signal.addEventListener('abort', () => stopFunctions.forEach((stop) => stop()));
   return loop;
 }
 

@@ -48,9 +48,9 @@ export function createSyncQueue(signal: AbortSignal, onChange: (collection: Sync
       }
       if (changedIds.some((id) => ids.has(id))) onChange(collection);
     });
-    signal.addEventListener('abort', unsubscribe);
-    return { collection, ids };
+    return { collection, ids, unsubscribe };
   });
+  signal.addEventListener('abort', () => dirtyIds.forEach(({ unsubscribe }) => unsubscribe()));
 
   /** Deleted documents go last, so that another device has received whatever was moved out of them. */
   function* listDirtyRecords(): Generator<[SyncedCollection, SyncedRecord]> {

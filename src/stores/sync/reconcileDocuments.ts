@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { DocumentRecord } from '../../domain/records';
 import { chooseSurvivor, mergeDocumentFields } from '../../domain/sync/duplicates';
 import { getServices } from '../../services/Services';
@@ -9,6 +10,14 @@ import { getDocumentPaths } from '../documentPaths';
 import { documentVisits, documents } from '../documents';
 import { progressRecords } from '../progress';
 import { hasContent } from './documentContent';
+
+export interface DocumentMerge {
+  fromId: string;
+  toId: string;
+}
+
+/** Set once the surviving document has everything of its duplicate. */
+export const lastMerge = createStore<DocumentMerge>(() => ({ fromId: '', toId: '' }));
 
 async function moveRecords(fromId: string, toId: string): Promise<void> {
   await bookmarks.amend(bookmarks.getGroup(fromId).map((bookmark) => ({ ...bookmark, documentId: toId })));
@@ -28,6 +37,12 @@ async function moveContent(from: DocumentRecord, to: DocumentRecord): Promise<vo
   await refreshDocumentFiles(to.id);
 }
 
+async function moveDocumentData(from: DocumentRecord, to: DocumentRecord): Promise<void> {
+  await moveRecords(from.id, to.id);
+  await moveContent(from, to);
+  lastMerge.setState({ fromId: from.id, toId: to.id });
+}
+
 async function mergeDuplicates(contentHash: string): Promise<void> {
   const duplicates = documents.getGroup(contentHash);
   const survivorId = chooseSurvivor(duplicates)?.id;
@@ -36,8 +51,7 @@ async function mergeDuplicates(contentHash: string): Promise<void> {
     if (!survivor || duplicate.id === survivor.id) continue;
     const merged = mergeDocumentFields(survivor, duplicate);
     if (merged) await documents.amend([merged]);
-    await moveRecords(duplicate.id, survivor.id);
-    await moveContent(duplicate, survivor);
+    await moveDocumentData(duplicate, survivor);
     await deleteDocument(duplicate.id);
   }
 }
@@ -52,10 +66,7 @@ async function hasLocalData(documentId: string): Promise<boolean> {
 async function applyDocumentDelete(deleted: DocumentRecord): Promise<void> {
   if (!(await hasLocalData(deleted.id))) return;
   const survivor = chooseSurvivor(documents.getGroup(deleted.contentHash));
-  if (survivor) {
-    await moveRecords(deleted.id, survivor.id);
-    await moveContent(deleted, survivor);
-  }
+  if (survivor) await moveDocumentData(deleted, survivor);
   await removeDocumentData(deleted.id);
 }
 
