@@ -46,7 +46,9 @@ export class ParagraphJoiner {
     const block = blocks[index]!;
     const last = this.parts.at(-1);
     if (last && getPageNumber(block) - getPageNumber(last) <= MAX_PAGE_DISTANCE && this.parts.length < MAX_PART_COUNT) {
-      if (!isFlowKind(block.kind) || isInterruption(last, blocks, index)) return void this.interruptions.push(block);
+      // A formula is part of its sentence, so it keeps its position.
+      const isAside = !isFlowKind(block.kind) && block.kind !== 'formula';
+      if (isAside || isInterruption(last, blocks, index)) return void this.interruptions.push(block);
       if (continuesParagraph(last, block)) return void this.parts.push(block);
     }
     this.flush();
@@ -69,7 +71,10 @@ function continuesParagraph(previous: Block, next: Block): boolean {
   const isFull =
     getWidth(lastLine) > MIN_WRAPPED_LINE_EMS * lastLine.fontSize &&
     !hasRoomForWord(lastLine, firstLine, previous.columnRight);
-  const isNewColumn = lastLine.page !== firstLine.page || next.top < previous.top + lastLine.fontSize / 2;
+  const isNewColumn =
+    lastLine.page !== firstLine.page ||
+    next.top < lastLine.top + lastLine.fontSize / 2 ||
+    next.left > previous.columnRight;
   const isNextLine = !isNewColumn && next.top - previous.bottom < lastLine.fontSize;
 
   if (/\p{L}[-\u00AD]$/u.test(lastLine.text.slice(-3))) return true;

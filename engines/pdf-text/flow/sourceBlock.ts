@@ -40,7 +40,7 @@ export function createSourceBlock(parts: Block[], vocabulary: Vocabulary, level?
       const indent = Math.round((line.left - left) / (MONOSPACE_ADVANCE_EMS * line.fontSize));
       appendText(' '.repeat(Math.min(MAX_INDENT_LENGTH, Math.max(0, indent))));
       separator = '\n';
-    } else if (kind === 'table' || kind === 'runningHeader') {
+    } else if (kind === 'table' || kind === 'formula' || kind === 'runningHeader') {
       separator = ' ';
     } else if (next) {
       const lineBreak = classifyLineBreak(line.text, next.text, vocabulary);

@@ -104,6 +104,16 @@ describe('reading order', () => {
     expect(analyzeLines(lines)).toEqual(['heading: Our findings', 'listItem: • Tides', 'listItem: • Tides']);
   });
 
+  it('reads text that wraps round a box before the box', () => {
+    const box = stackLines(['Boxed note', 'that runs', 'down the', 'right-hand', 'side.'], { x: 260, y: 90 });
+    const text = stackLines([
+      'The keeper watched the channel',
+      ...new Array(5).fill('and the boats that came and went'),
+      'until the light had gone from the water and the marsh.',
+    ]);
+    expect(analyzeLines([...box, ...text])).toEqual(['paragraph: The keeper', 'paragraph: Boxed note']);
+  });
+
   it('reads each term with its description', () => {
     const lines = layOutCells(
       [
@@ -202,6 +212,28 @@ describe('blocks outside the body', () => {
       ...stackLines(['1. Lee, Tides.', '2. Kim, Currents.'], { y: 500, fontSize: 8 }),
     ];
     expect(analyzeLines(lines).slice(-2)).toEqual(['listItem: 1. Lee,', 'listItem: 2. Kim,']);
+  });
+
+  it('keeps small print that is the body of its page', () => {
+    const lines = [
+      ...stackLines(PROSE, { fontSize: 9 }),
+      ...stackLines(['1. Rinse the jar.'], { y: 540, fontSize: 9 }),
+    ];
+    expect(analyzeLines(lines).at(-1)).toBe('listItem: 1. Rinse');
+  });
+
+  it('makes one formula of a fraction and the rest of its equation', () => {
+    const lines = [
+      { text: 'h =', x: 150, y: 200 },
+      { text: 'a + b', x: 180, y: 192 },
+      { text: '2', x: 190, y: 208 },
+      { text: '(3)', x: 330, y: 200 },
+    ];
+    expect(analyzeLines([...stackLines(PROSE), ...lines])).toEqual(['paragraph: The keeper', 'formula: h =']);
+  });
+
+  it('keeps an equation that reads as one line in the body', () => {
+    expect(analyzeLines([...stackLines(PROSE), { text: 'h = a + b', x: 150, y: 200 }]).at(-1)).toBe('paragraph: h =');
   });
 
   it('sets a stamp in the margin apart', () => {

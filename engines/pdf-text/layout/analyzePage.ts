@@ -1,7 +1,9 @@
 import { classifyBodyBlock } from './bodyKinds';
+import { findLocalBodySize } from './bodyStyle';
 import type { BodyStyle } from './bodyStyle';
 import { groupFigureLabels, markCaptions, markOrnaments } from './captions';
 import { markFootnotes } from './footnotes';
+import { groupFormulas } from './formulas';
 import { getBounds, getHorizontalOverlap } from './geometry';
 import { createBlock, measureLeading, splitParagraphs } from './paragraphs';
 import { orderBlocks } from './readingOrder';
@@ -26,7 +28,7 @@ export function analyzePage(page: Page, runningLines: Set<Line>, bodyStyle: Body
   );
   return [
     ...runningRows.filter(({ top }) => top < page.height / 2),
-    ...insertFloats(joinRowBlocks(body), floats),
+    ...insertFloats(joinRowBlocks(groupFormulas(body)), floats),
     ...findTurnedBlocks(page.turnedLines, body.length > 0),
     ...orderBlocks(selectBlocks('footnote')),
     ...(page.annotationLines.length > 0 ? [createBlock('runningHeader', page.annotationLines)] : []),
@@ -36,7 +38,6 @@ export function analyzePage(page: Page, runningLines: Set<Line>, bodyStyle: Body
 
 /** The blocks are paragraphs, captions and footnotes, in no order. */
 function findBlocks(page: Page, runningLines: Set<Line>, bodyStyle: BodyStyle): { blocks: Block[]; tables: Block[][] } {
-  const bodySize = bodyStyle.fontSize;
   let lines = page.lines.filter((line) => !runningLines.has(line));
   let stacks = findStacks(lines);
   const proseLines = findProseLines(stacks);
@@ -50,6 +51,7 @@ function findBlocks(page: Page, runningLines: Set<Line>, bodyStyle: BodyStyle): 
   const leadingEms = measureLeading(stacks);
   const blocks: Block[] = [];
   for (const stack of splitLabelledRows(stacks, lines)) blocks.push(...splitParagraphs(stack, leadingEms));
+  const bodySize = findLocalBodySize(blocks, bodyStyle.fontSize);
   markCaptions(blocks, bodySize);
   markFootnotes([...blocks, ...tables.flat()], page, bodySize);
   const grouped = groupFigureLabels(blocks, page, proseLines, bodySize);

@@ -1,4 +1,4 @@
-import type { Line } from './types';
+import type { Block, Line } from './types';
 
 /** What most of a document's text looks like. */
 export interface BodyStyle {
@@ -20,6 +20,16 @@ const SMALL_PRINT_RATIO = 0.94;
 
 export function isSmallPrint({ fontSize }: { fontSize: number }, bodySize: number): boolean {
   return fontSize <= SMALL_PRINT_RATIO * bodySize;
+}
+
+/** A page can be set smaller than the rest of its document; its own paragraphs then are not small print. */
+export function findLocalBodySize(blocks: Block[], documentBodySize: number): number {
+  let largestSize = 0;
+  for (const { lines, fontSize } of blocks) {
+    const isParagraph = lines.length >= 2 && lines[0]!.text.length >= MIN_PROSE_LENGTH;
+    if (isParagraph) largestSize = Math.max(largestSize, fontSize);
+  }
+  return Math.min(largestSize || documentBodySize, documentBodySize);
 }
 
 export class BodyStyleCounter {

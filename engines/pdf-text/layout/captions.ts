@@ -1,7 +1,7 @@
 import { isSmallPrint } from './bodyStyle';
 import { containsCentre, getHeight, getHorizontalOverlap, getWidth, isSameSize } from './geometry';
 import { createBlock } from './paragraphs';
-import { endsSentence, LETTER, LIST_ITEM_START } from './patterns';
+import { CONTENTS_ENTRY_END, endsSentence, LETTER, LIST_ITEM_START } from './patterns';
 import type { Block, Line, Page } from './types';
 
 const LABEL_WORD =
@@ -13,6 +13,7 @@ const CAPTION_LABEL = new RegExp(
 /** After the label, a sentence about the figure goes on in lower case or with a comma: `Table 2 shows`. */
 const CAPTION_SEPARATOR = /^(?:$| ?[.:：|–—-]| [^\p{Ll}(])/u;
 const ORNAMENT = /^[-–—_*•·■□●○◆❦⁂\u00AD\uE000-\uF8FF ]+$/;
+const MIN_FIGURE_LIST_LENGTH = 7;
 const MAX_LABEL_ONLY_LENGTH = 13;
 /** A larger drawing is the page's background. */
 const MAX_DRAWING_AREA_SHARE = 0.6;
@@ -29,9 +30,12 @@ export function isCaptionStart(text: string): boolean {
 
 /** Marks the blocks that start with a label such as `Figure 2.`, and the block in which such a caption goes on. */
 export function markCaptions(blocks: Block[], bodySize: number): void {
+  // A page that is mostly such labels is a list of figures.
+  const labelCount = blocks.filter(({ lines }) => isCaptionStart(lines[0]!.text)).length;
+  if (labelCount === 0 || (labelCount >= MIN_FIGURE_LIST_LENGTH && labelCount > blocks.length / 3)) return;
   for (const caption of blocks) {
     const { lines, fontSize } = caption;
-    if (!isCaptionStart(lines[0]!.text)) continue;
+    if (!isCaptionStart(lines[0]!.text) || CONTENTS_ENTRY_END.test(lines.at(-1)!.text)) continue;
     caption.kind = 'caption';
     const isLabelOnly = lines.length === 1 && lines[0]!.text.length <= MAX_LABEL_ONLY_LENGTH;
     if (!isLabelOnly && !isSmallPrint(caption, bodySize)) continue;

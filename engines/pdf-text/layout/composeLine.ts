@@ -104,6 +104,8 @@ function writeFragment(
 
     let text: string | undefined;
     if (!isPlain) {
+      // Word maps each glyph of its mathematical font to its letter twice.
+      if (codePoint > 0xffff && codePoint === codePoints[previous] && lefts[index] === lefts[previous]) continue;
       const mark = COMBINING_ACCENTS.get(codePoint);
       if (mark && index + 1 < end && isOver(characters, index, index + 1)) {
         text = addAccent(codePoints[++index]!, mark);

@@ -3,6 +3,7 @@ import { NOTE_MARK_START } from './patterns';
 import type { Block, Graphic, Page } from './types';
 
 const NOTE_NUMBER_START = /^\d{1,3}\.? ?[^\d .,%)]/;
+const MAX_NOTE_GAP_EMS = 1.5;
 const MAX_RULE_DISTANCE_EMS = 2.5;
 /** The work is quadratic in the blocks of small print; a page with more than this is a map or an index. */
 const MAX_CANDIDATE_COUNT = 200;
@@ -24,14 +25,15 @@ export function markFootnotes(blocks: Block[], page: Page, bodySize: number): vo
     const above = findBlockAbove(blocks, block);
     // Small print straight under a heading, or under more of itself, is a reference list.
     const isUnderBody = above
-      ? above.kind !== 'paragraph' || (!isSmallPrint(above, bodySize) && !isHeadingLike(above, bodySize))
+      ? (above.kind !== 'paragraph' && above.kind !== 'footnote') ||
+        (!isSmallPrint(above, bodySize) && !isHeadingLike(above, bodySize))
       : block.top > page.height / 2;
     const hasEvidence = (): boolean =>
       NOTE_NUMBER_START.test(text) ||
       (above?.kind !== 'table' && page.graphics.some((graphic) => isSeparatorRule(graphic, block, above))) ||
       candidates.some((other) => other.kind === 'footnote' && other.right < block.left && other.top < block.bottom);
-    if (above?.kind === 'footnote' || NOTE_MARK_START.test(text) || (isUnderBody && hasEvidence()))
-      block.kind = 'footnote';
+    const isUnderNote = above?.kind === 'footnote' && block.top - above.bottom < MAX_NOTE_GAP_EMS * block.fontSize;
+    if (isUnderNote || NOTE_MARK_START.test(text) || (isUnderBody && hasEvidence())) block.kind = 'footnote';
   }
 }
 

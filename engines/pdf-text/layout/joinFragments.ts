@@ -90,12 +90,19 @@ function isSameLine(
 function isMarkerOf(marker: Fragment, next: Fragment, characters: Characters, isDrawnInOrder: boolean): boolean {
   if (getLength(marker) > MAX_MARKER_LENGTH || getLength(next) <= 2) return false;
   const text = getFragmentText(marker, characters);
-  if (!MARKER_ONLY.test(text)) return false;
+  if (!MARKER_ONLY.test(text) || (!isDrawnInOrder && isInsideLine(marker, characters))) return false;
+  if (/^\p{Lu}$/u.test(text)) return isDrawnInOrder;
   // A bare number is also a table cell, or a page number in the column before.
   return (
     !/\d$/.test(text) ||
     (isDrawnInOrder && /^["'‘“([\p{L}]/u.test(String.fromCodePoint(characters.codePoints[next.start]!)))
   );
+}
+
+/** The last word of a widely justified line can look like a marker for the next column. */
+function isInsideLine({ start, left, baseline, fontSize }: Fragment, { rights, baselines }: Characters): boolean {
+  const gap = left - (rights[start - 1] ?? -Infinity);
+  return gap > 0 && gap < WIDE_GAP_EMS * fontSize && Math.abs(baselines[start - 1]! - baseline) < 0.2 * fontSize;
 }
 
 /** Whether the gap between two fragments belongs to a channel of white space between columns or table cells. */

@@ -15,7 +15,7 @@ export const MARKER_ONLY = new RegExp(`^(?:${BULLET}|${DASH}|o|${ENUMERATOR}|[A-
 const SENTENCE_END = /[.!?:…。！？：؟।][\s"'’”»)\]」』）]*(?:[\d⁰¹²³⁴-⁹*†]{1,3}|\[[\d,– -]+\])?$/;
 export const LOWERCASE_START = /^[("'‘“]?\p{Ll}/u;
 export const NOTE_MARK_START = /^[⁰¹²³⁴-⁹*∗†‡]/;
-export const CONTENTS_ENTRY_END = / … \S+$/;
+export const CONTENTS_ENTRY_END = /(?: …|\. \.) \w+$/;
 export const LETTER = /\p{L}/u;
 
 export function endsSentence(text: string): boolean {

@@ -5,6 +5,8 @@ import type { Block } from './types';
 const MIN_COLUMN_WIDTH_EMS = 8;
 /** Columns of running text are at least this share of each other's width. */
 const EQUAL_WIDTH_SHARE = 0.6;
+/** A narrow block with this many lines is a sidebar, not a label. */
+const MIN_NARROW_LINE_COUNT = 5;
 const MIN_SECTION_GAP_EMS = 2;
 /** Bound the work on a page of thousands of scattered labels. */
 const MAX_DEPTH = 16;
@@ -12,6 +14,7 @@ const MAX_BLOCK_COUNT = 400;
 
 const getDrawStart = (block: Block): number => block.lines[0]!.drawStart;
 const isWide = (block: Block): boolean => getWidth(block) > MIN_COLUMN_WIDTH_EMS * block.fontSize;
+const isRunningText = (block: Block): boolean => block.lines.length >= (isWide(block) ? 2 : MIN_NARROW_LINE_COUNT);
 const sortByDrawing = (blocks: Block[]): Block[] =>
   [...blocks].sort((first, second) => getDrawStart(first) - getDrawStart(second));
 
@@ -32,7 +35,8 @@ function isReadable(blocks: Block[]): boolean {
     const em = block.fontSize;
     const isToRight = block.left > (previous.left + previous.right) / 2;
     if (!isToRight && block.bottom < previous.top + em / 2) return false;
-    if (block.right < previous.left && block.top < previous.bottom - em && isWide(previous)) return false;
+    if (block.lines[0]!.right < previous.left && block.top < previous.bottom - em && isRunningText(previous))
+      return false;
     // Columns that are drawn row by row alternate line by line.
     if (getDrawStart(block) < previous.lines.at(-1)!.drawStart && previous.lines.length > 1) return false;
     const isBeside = isToRight && Math.abs(block.top - previous.top) < em / 2 && isWide(block) && isWide(previous);
@@ -49,7 +53,10 @@ function isReadable(blocks: Block[]): boolean {
 function cutRegion(blocks: Block[]): Block[][] {
   const columns = splitColumns(blocks);
   const bands = splitBands(blocks);
-  if (columns.length === 1) return mergeColumnBands(bands);
+  if (columns.length === 1) {
+    const sections = mergeColumnBands(bands);
+    return sections.length > 1 ? sections : splitWrappedColumns(blocks);
+  }
   if (bands.length === 1) return columns;
   if (!isReadByColumn(columns)) return bands;
   return splitStackedSections(bands, columns) ?? columns;
@@ -69,9 +76,24 @@ function splitAlong(blocks: Block[], start: 'left' | 'top', end: 'right' | 'bott
 const splitColumns = (blocks: Block[]): Block[][] => splitAlong(blocks, 'left', 'right', 0);
 const splitBands = (blocks: Block[]): Block[][] => splitAlong(blocks, 'top', 'bottom', 0.2);
 
+/** Text that wraps round a box runs under it for a line or two, so here a block is as wide as most of its lines. */
+function splitWrappedColumns(blocks: Block[]): Block[][] {
+  const getMedian = (values: number[]): number => values.sort((first, second) => first - second)[values.length >> 1]!;
+  const originals = new Map(
+    blocks.map((block) => {
+      const [left, right] = [
+        getMedian(block.lines.map((line) => line.left)),
+        getMedian(block.lines.map((line) => line.right)),
+      ];
+      return [{ ...block, left, right }, block];
+    }),
+  );
+  return splitColumns([...originals.keys()]).map((column) => column.map((block) => originals.get(block)!));
+}
+
 /** Columns of text are read one by one; a column of labels or numbers is read across, with its neighbour. */
 function isReadByColumn(columns: Block[][]): boolean {
-  const textColumns = columns.filter((column) => column.some((block) => isWide(block) && block.lines.length > 1));
+  const textColumns = columns.filter((column) => column.some(isRunningText));
   if (textColumns.length >= 2) return true;
   if (!columns.every((column) => column.some(isWide))) return false;
   const widths = columns.map((column) => getWidth(getBounds(column)));

@@ -11,9 +11,8 @@ const SAME_ROW_TOLERANCE_EMS = 0.4;
 const MAX_LABEL_WIDTH_EMS = 12;
 /** A column of labels is narrower than this share of what it labels; two columns of text are about equal. */
 const MAX_LABEL_WIDTH_SHARE = 0.55;
-/** The parts of a displayed formula have no word as long as this. */
-const WORD = /\p{L}{4}|[^\0-\u058f\u2000-\u2dff]/u;
-const MAX_FORMULA_GAP_EMS = 0.4;
+/** Bounds the copying on a page of thousands of scattered labels. */
+const MAX_JOINED_LINE_COUNT = 60;
 
 export function findProseLines(stacks: Line[][]): Set<Line> {
   const proseLines = new Set<Line>();
@@ -89,46 +88,33 @@ export function splitLabelledRows(stacks: Line[][], lines: Line[]): Line[][] {
   });
 }
 
-/** Joins consecutive blocks that read as one: a label and its description, or the pieces of a displayed formula. */
+/** Joins consecutive blocks that read as one row: a label and its description, or a title and its page number. */
 export function joinRowBlocks(blocks: Block[]): Block[] {
   const joined: Block[] = [];
   for (const block of blocks) {
     const previous = joined.at(-1);
-    if (previous && isFormulaContinued(previous, block)) {
-      const lines = [...previous.lines, ...block.lines].sort((first, second) => first.drawStart - second.drawStart);
-      joined[joined.length - 1] = createBlock('paragraph', lines);
-    } else if (previous && isRowContinued(previous, block)) {
-      const main = previous.kind === 'code' || block.lines.length > 1 ? block : previous;
-      const { columnLeft, columnRight, kind } = main;
-      joined[joined.length - 1] = {
-        ...createBlock(kind, [...previous.lines, ...block.lines]),
-        columnLeft,
-        columnRight,
-      };
-    } else joined.push(block);
+    if (!previous || !isRowContinued(previous, block)) {
+      joined.push(block);
+      continue;
+    }
+    const { columnLeft, columnRight, kind } = previous.kind === 'code' || block.lines.length > 1 ? block : previous;
+    const isContentsEntry =
+      kind === 'heading' && /^\d+$/.test(block.lines[0]!.text) && block.fontSize > 0.8 * previous.fontSize;
+    const lines = [...previous.lines, ...block.lines];
+    joined[joined.length - 1] = {
+      ...createBlock(isContentsEntry ? 'paragraph' : kind, lines),
+      columnLeft,
+      columnRight,
+    };
   }
   return joined;
-}
-
-/** Bounds the copying on a page of thousands of scattered labels. */
-const MAX_JOINED_LINE_COUNT = 60;
-
-function isFormulaContinued(previous: Block, block: Block): boolean {
-  const isFormula = ({ kind, lines }: Block): boolean =>
-    kind === 'paragraph' && !lines.some(({ text }) => WORD.test(text));
-  const gap = Math.max(block.top - previous.bottom, previous.top - block.bottom);
-  return (
-    gap < MAX_FORMULA_GAP_EMS * block.fontSize &&
-    previous.lines.length < MAX_JOINED_LINE_COUNT &&
-    isFormula(block) &&
-    isFormula(previous)
-  );
 }
 
 function isRowContinued(previous: Block, block: Block): boolean {
   const [last, first] = [previous.lines.at(-1)!, block.lines[0]!];
   if (!isSameRow(last, first) || first.left < last.right || previous.lines.length >= MAX_JOINED_LINE_COUNT)
     return false;
+  if (previous.kind === 'formula' || block.kind === 'formula') return false;
   if (previous.kind === 'heading' && block.kind !== 'heading' && LETTER.test(first.text)) return false;
   return Math.min(getWidth(last), getWidth(first)) < MAX_LABEL_WIDTH_EMS * first.fontSize;
 }

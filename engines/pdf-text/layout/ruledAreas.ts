@@ -10,6 +10,7 @@ const MIN_RULE_WIDTH_POINTS = 60;
 /** Taller bands of prose lie between a page's header and footer rules. */
 const MAX_PROSE_BAND_HEIGHT_EMS = 12;
 const MAX_EMPTY_BAND_HEIGHT_POINTS = 30;
+const MAX_WRAPPED_ROW_COUNT = 5;
 /** Graph paper and hatching have more rules than any table. */
 const MAX_RULE_COUNT = 300;
 
@@ -33,7 +34,11 @@ export function findRuledAreas(lines: Line[], proseLines: Set<Line>, graphics: G
       const band = { ...rules[index]!, top: rules[index - 1]!.top };
       const bandLines = lines.filter((line) => containsCentre(band, line));
       const isDivided = bandLines.length > 0 && uprights.some((upright) => dividesBand(upright, band));
-      const cellRowCount = splitRows(bandLines).filter((row) => row.length > 1).length || Number(isDivided);
+      const rows = splitRows(bandLines);
+      const sideBySideCount = rows.filter((row) => row.length > 1).length;
+      // A few labelled lines among headings and sentences are no table.
+      const isSparse = rows.length > MAX_WRAPPED_ROW_COUNT && sideBySideCount < rows.length / 2;
+      const cellRowCount = isDivided ? Math.max(1, sideBySideCount) : isSparse ? 0 : sideBySideCount;
       const kind = classifyBand(band, bandLines, cellRowCount, proseLines);
       if (kind === 'text') closeArea();
       else bands.push({ ...band, kind, cellRowCount });

@@ -23,7 +23,24 @@ export function isSpaceBetween(characters: Characters, previous: number, index: 
   // A denominator would otherwise run on from its numerator.
   if (styles[index] === styles[previous])
     return gapEms < -IMPLIED_SPACE_EMS && baselines[index]! - baselines[previous]! > em / 2;
+  if (isScriptName(characters, previous, index, em)) return true;
   return gapEms > IMPLIED_SPACE_EMS && !isComplexScript(codePoints[index]!);
+}
+
+/** An italic variable and the name in its subscript or superscript are spoken as two words: `q max`, not `qmax`. */
+function isScriptName(
+  { codePoints, baselines, styles }: Characters,
+  previous: number,
+  index: number,
+  em: number,
+): boolean {
+  const isShifted =
+    styles[index]!.fontSize < 0.85 * em && Math.abs(baselines[index]! - baselines[previous]!) > 0.1 * em;
+  return (
+    isShifted &&
+    styles[previous]!.font.isItalic &&
+    /^\p{L}{2}$/u.test(String.fromCodePoint(codePoints[previous]!, codePoints[index]!))
+  );
 }
 
 /**

@@ -101,5 +101,8 @@ function isContentsList(rows: Line[][]): boolean {
     return reference && isEntry ? [Number(reference) || 0] : [];
   });
   const decreaseCount = numbers.filter((number, index) => number < (numbers[index - 1] ?? 0)).length;
-  return numbers.length >= Math.max(3, 0.6 * rows.length) && decreaseCount <= numbers.length / 10;
+  return (
+    numbers.length >= Math.max(3, 0.7 * rows.filter((row) => row.length > 1).length) &&
+    decreaseCount <= numbers.length / 10
+  );
 }

@@ -13,11 +13,11 @@ import { createStyleReader } from './readStyles';
 const HYPHEN = 0x2d;
 const MAX_WORD_LENGTH = 40;
 const MAX_CODE_POINT = 0x10ffff;
+/** Replaces the second half of a surrogate pair once it is read. */
+const NO_CHARACTER = MAX_CODE_POINT + 1;
 /** The middle of a lower-case letter is about this far above the baseline. */
 const CENTRE_HEIGHT_EMS = 0.3;
 
-/** PDFium puts one of these in place of a hyphen at the end of a line. */
-const isLineEndHyphen = (codePoint: number): boolean => codePoint === 0x02 || codePoint === 0xfffe;
 /** Leaves out the grave accent, which TeX draws over a letter. */
 const isPlainAscii = (codePoint: number): boolean => codePoint > 0x20 && codePoint < 0x7f && codePoint !== 0x60;
 
@@ -69,16 +69,26 @@ class CharacterReader {
     for (let index = 0; index < codePoints.length; index++) {
       const codePoint = codePoints[index]!;
       if (isWhiteSpace(codePoint)) spaceIndex = index;
-      else if (
-        codePoint <= MAX_CODE_POINT &&
-        this.readCharacter(index, isLineEndHyphen(codePoint) ? HYPHEN : codePoint)
-      ) {
+      else if (codePoint <= MAX_CODE_POINT && this.readCharacter(index, this.decodeCharacter(index))) {
         if (spaceIndex >= 0) this.recordSpace(spaceIndex);
         spaceIndex = -1;
         if (isPlainAscii(codePoint) && !this.hasComplexScript) index = this.readRestOfWord(index);
       }
     }
     return this.characters;
+  }
+
+  private decodeCharacter(index: number): number {
+    const { codePoints, textPage } = this;
+    const codePoint = codePoints[index]!;
+    // PDFium puts one of these in place of a line-end hyphen, but an unmapped glyph can have the code too.
+    if (codePoint === 0x02 || codePoint === 0xfffe)
+      return this.pdfium.native.FPDFText_IsHyphen(textPage, index) === 1 ? HYPHEN : codePoint;
+    const isPair = codePoint >> 10 === 0xd800 >> 10 && (codePoints[index + 1] ?? 0) >> 10 === 0xdc00 >> 10;
+    if (!isPair) return codePoint;
+    const pair = String.fromCharCode(codePoint, codePoints[index + 1]!).codePointAt(0)!;
+    codePoints[index + 1] = NO_CHARACTER;
+    return pair;
   }
 
   /** Returns whether the character is visible, and so was added. */

@@ -7,7 +7,16 @@ export const BLOCK_SEPARATOR = '\n\n';
 export const BOX_SCALE = 10_000;
 
 export type BlockKind =
-  'heading' | 'paragraph' | 'listItem' | 'quotation' | 'code' | 'caption' | 'footnote' | 'table' | 'runningHeader';
+  | 'heading'
+  | 'paragraph'
+  | 'listItem'
+  | 'quotation'
+  | 'code'
+  | 'caption'
+  | 'footnote'
+  | 'table'
+  | 'formula'
+  | 'runningHeader';
 
 const FLOW_KINDS: ReadonlySet<BlockKind> = new Set(['heading', 'paragraph', 'listItem', 'quotation', 'code']);
 
