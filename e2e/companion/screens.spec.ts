@@ -1,6 +1,7 @@
-import { expect, getButton, openApp, openTab, test } from '../support/app';
+import { longPressText, openReader } from '../reader/support';
+import { addArticle, expect, getButton, openApp, openTab, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { askQuestion, openChat, openKeeperPdf, testWithModel, watchAd } from '../support/companion';
+import { KEEPER_PAGES, askQuestion, openChat, openKeeperPdf, testWithModel, watchAd } from '../support/companion';
 
 test('companion screens with the built-in engine', async ({ page, context }) => {
   await openKeeperPdf(page);
@@ -46,6 +47,20 @@ testWithModel('companion screens with a model', async ({ page, model }) => {
   await getButton(page, 'Report answer').click();
   await page.getByRole('radio', { name: 'It’s wrong' }).click();
   await captureScreen(page, 'companion-report');
+});
+
+test('companion screens for a selection', async ({ page }) => {
+  await openApp(page);
+  await openReader(page, await addArticle(page, 'The Keeper', KEEPER_PAGES));
+  await longPressText(page, 'ledge');
+  await getButton(page, 'Ask').click();
+  await getButton(page, 'Accept').click();
+  await page.getByText('Reading your selection').waitFor();
+  await captureScreen(page, 'companion-selection');
+  await askQuestion(page, 'What stands on this ledge?');
+  await getButton(page, 'Look beyond the selection').click();
+  await expect(getButton(page, /The lighthouse stands on a granite ledge/)).toBeVisible();
+  await captureScreen(page, 'companion-article');
 });
 
 test('companion settings screens', async ({ page }) => {

@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -93,6 +94,7 @@ func hashRequest(request Request) []byte {
 	hash := sha256.New()
 	for _, field := range []string{
 		request.ID.String(), request.DocumentID, string(request.Prompt.Kind), request.Prompt.Question, request.Prompt.Passage,
+		strconv.FormatBool(request.Prompt.IsSelection),
 	} {
 		hash.Write(fmt.Appendf(nil, "%d:%s", len(field), field))
 	}

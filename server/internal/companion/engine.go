@@ -39,6 +39,8 @@ type Prompt struct {
 	Kind     Kind
 	Passage  string
 	Question string
+	// IsSelection is set when the user selected the passage.
+	IsSelection bool
 }
 
 // An Answer is what an engine returns.

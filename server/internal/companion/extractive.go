@@ -12,8 +12,9 @@ import (
 const MaxAnswerCount = 3
 
 const (
-	minSummarisedSentenceCount = 3
-	maxSummarySentenceCount    = 7
+	// From fewer sentences than minSentenceCount, an extract only repeats what the user has just read.
+	minSentenceCount        = 3
+	maxSummarySentenceCount = 7
 )
 
 // ExtractiveEngine is the built-in engine. It answers with sentences of the passage.
@@ -25,6 +26,9 @@ func (ExtractiveEngine) Answer(_ context.Context, prompt Prompt) (Answer, error)
 	if prompt.Kind == Summary {
 		return newExtractedAnswer(prompt.Passage, summarise(index), "This text is too short to summarise."), nil
 	}
+	if prompt.IsSelection && index.SentenceCount() < minSentenceCount {
+		return Answer{Source: NoMatch, Text: "This selection is too short to search on its own."}, nil
+	}
 	var spans []retrieval.Span
 	for _, answer := range index.FindAnswers(prompt.Question, MaxAnswerCount) {
 		spans = appendSpan(spans, answer.Context)
@@ -34,7 +38,7 @@ func (ExtractiveEngine) Answer(_ context.Context, prompt Prompt) (Answer, error)
 
 // summarise takes 1 sentence from 3, 3 from 20 and 7 from 110 or more.
 func summarise(index *retrieval.Index) []retrieval.Span {
-	if index.SentenceCount() < minSummarisedSentenceCount {
+	if index.SentenceCount() < minSentenceCount {
 		return nil
 	}
 	return index.Summarise(min(maxSummarySentenceCount, int(math.Sqrt(float64(index.SentenceCount())*0.45))))

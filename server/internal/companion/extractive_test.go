@@ -27,6 +27,8 @@ func TestExtractiveEngine(t *testing.T) {
 		}},
 		{"says when nothing matches", companion.Prompt{Kind: companion.Question, Passage: passage, Question: "Who won the cup?"},
 			companion.Answer{Source: companion.NoMatch, Text: "Nothing in this text matches your question. Try words that the text would use."}},
+		{"does not answer with the selection itself", companion.Prompt{Kind: companion.Question, Passage: "Tides rise.", Question: "Why do tides rise?", IsSelection: true},
+			companion.Answer{Source: companion.NoMatch, Text: "This selection is too short to search on its own."}},
 		{"says when the passage is too short to summarise", companion.Prompt{Kind: companion.Summary, Passage: "Tides rise."},
 			companion.Answer{Source: companion.NoMatch, Text: "This text is too short to summarise."}},
 	}

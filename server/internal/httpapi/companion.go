@@ -18,6 +18,7 @@ func (h *Handlers) AskCompanion(ctx context.Context, request AskCompanionRequest
 		return nil, err
 	}
 	prompt := companion.Prompt{Kind: companion.Kind(body.Kind), Passage: body.Passage}
+	prompt.IsSelection = body.IsSelection != nil && *body.IsSelection
 	if body.Question != nil {
 		prompt.Question = *body.Question
 	}

@@ -68,8 +68,16 @@ async function fetchAnswer(
   signal: AbortSignal,
 ): Promise<ApiSchemas['CompanionAnswer']> {
   const { documentId, kind, text } = message;
+  const isSelection = message.selectionPreview !== null;
   const postRequest = (requestId: string): Promise<ApiSchemas['CompanionAnswer']> => {
-    const body = { requestId, documentId, kind, passage: passage.text, ...(kind === 'question' && { question: text }) };
+    const body = {
+      requestId,
+      documentId,
+      kind,
+      passage: passage.text,
+      isSelection,
+      ...(kind === 'question' && { question: text }),
+    };
     return callApi((api) => api.POST('/ai', { body }), { timeoutMs: REQUEST_TIMEOUT_MS, signal });
   };
   try {
