@@ -890,6 +890,7 @@ components:
         passage:
           type: string
           description: At most 12,000 words and 200,000 bytes of UTF-8. A line break separates paragraphs.
+        isSelection: { type: boolean, description: The user selected the passage and has already read it. }
         question: { type: string, maxLength: 2000, description: Required for a question and absent for a summary. }
     CompanionAnswer:
       type: object
