@@ -3,6 +3,11 @@ import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist';
 import 'pdfjs-dist/build/pdf.worker.mjs';
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { PdfPageViewProps } from '../../src/services/pdfPageView';
+import { exposeControls } from '../controls';
+
+/** Benchmarks turn drawing off: pdf.js runs on the app's thread, where a phone's native view does not. */
+const settings = { isDrawing: true };
+exposeControls('pages', settings);
 
 let opened: { uri: string; pdf: Promise<PDFDocumentProxy> } | null = null;
 
@@ -27,6 +32,7 @@ async function drawPage(uri: string, pageNumber: number, width: number, height: 
 export function CanvasPdfPage({ uri, page, width, height, onLoad, onError }: PdfPageViewProps): ReactElement {
   const box = useRef<HTMLDivElement>(null);
   useEffect(() => {
+    if (!settings.isDrawing) return onLoad();
     let isCurrent = true;
     drawPage(uri, page, width, height).then(
       (canvas) => {

@@ -33,7 +33,8 @@ export function createSearchPattern(query: string): RegExp | null {
       );
     }
     const isInner = parts[index - 1] !== '' && parts[index + 1] !== '';
-    return `[\\s${HYPHENS}]${!isInner ? '' : /\s/.test(part) ? '+' : '*'}`;
+    if (!isInner) return `[${HYPHENS}]\\s*`;
+    return `[\\s${HYPHENS}]${/\s/.test(part) ? '+' : '*'}`;
   });
   return new RegExp(source.join(''), 'g');
 }

@@ -18,6 +18,8 @@ export class ReaderController {
   readonly interactions = createStore(() => ({}));
   /** Whether the user has moved since opening the document. */
   hasMoved = false;
+  /** The user's moves that are still being saved. */
+  pendingSaveCount = 0;
   /** Resolves when the user's last move is saved. */
   pendingSave: Promise<void> = Promise.resolve();
   /** Counts moves, so that one which waits for a chunk never overrides a later one. */
@@ -115,8 +117,10 @@ export class ReaderController {
   };
 
   /** Goes to a distant position, and remembers the way back. `focus` is marked there. */
-  async jumpTo({ page, wordIndex }: ReaderPosition, focus: WordRange | null = null): Promise<void> {
+  async jumpTo(destination: ReaderPosition, focus: WordRange | null = null): Promise<void> {
     const { text, position: origin } = this.state;
+    const { page } = destination;
+    const wordIndex = destination.wordIndex ?? (page === null ? 0 : null);
     const moveCount = ++this.moveCount;
     const isWord = text !== null && wordIndex !== null;
     const position = isWord
@@ -156,7 +160,7 @@ export class ReaderController {
 
   async jumpBack(): Promise<void> {
     const { returnPosition } = this.state;
-    if (returnPosition) await this.jumpTo({ ...returnPosition, wordIndex: this.getReturnWord(returnPosition) });
+    if (returnPosition) await this.jumpTo(returnPosition);
     this.store.setState({ returnPosition: null });
   }
 
@@ -173,15 +177,12 @@ export class ReaderController {
     if (this.state.isFollowingSpeech) this.store.setState({ isFollowingSpeech: false });
   };
 
-  private getReturnWord({ page, wordIndex }: ReaderPosition): number | null {
-    return wordIndex ?? (page === null ? 0 : null);
-  }
-
   private saveMove(saving: Promise<void>): void {
     this.hasMoved = true;
     this.noteInteraction();
     this.stopFollowingSpeech();
-    this.pendingSave = saving.catch(reportError);
+    this.pendingSaveCount += 1;
+    this.pendingSave = saving.catch(reportError).finally(() => (this.pendingSaveCount -= 1));
   }
 
   private clampPage(page: number): number {

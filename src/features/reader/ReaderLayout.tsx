@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../components/bottomInset';
 import { Screen } from '../../components/Screen';
@@ -17,6 +18,8 @@ import { TextView } from './text/TextView';
 const HEADER_HEIGHT = 56;
 const FOOTER_HEIGHT = 109;
 const MIN_FRAME_HEIGHT = 80;
+const BAR_ENTERING = FadeIn.duration(160);
+const BAR_EXITING = FadeOut.duration(160);
 
 function useViewportSize(): [PageSize, (size: PageSize) => void] {
   const { width, height } = useWindowDimensions();
@@ -63,18 +66,24 @@ export function ReaderLayout({ banner }: { banner: ReactNode }): ReactElement {
         <FloatingActions bottom={bottom} />
         {areBarsVisible && (
           <>
-            <View
+            <Animated.View
+              entering={BAR_ENTERING}
+              exiting={BAR_EXITING}
               onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height || headerHeight)}
               style={[styles.bar, styles.header]}
             >
               <ReaderHeader />
               {banner}
-            </View>
-            <View style={[styles.bar, styles.footer, { paddingBottom: bottomInset }]}>
+            </Animated.View>
+            <Animated.View
+              entering={BAR_ENTERING}
+              exiting={BAR_EXITING}
+              style={[styles.bar, styles.footer, { paddingBottom: bottomInset }]}
+            >
               <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height || footerHeight)}>
                 <ReaderFooter isCompact={viewport.height < viewport.width} />
               </View>
-            </View>
+            </Animated.View>
           </>
         )}
       </View>

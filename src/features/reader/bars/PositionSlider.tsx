@@ -1,14 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatNumber } from '../../../domain/formatting';
 import { documents } from '../../../stores/documents';
+import { extractionOutcomes, retryExtraction } from '../../../stores/extraction';
 import { progressRecords } from '../../../stores/progress';
 import { reportError } from '../../../stores/toasts';
 import { SPACING, TOUCH_TARGET } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
+
+/** The slider lists its steps at each render, so a longer range is continuous and rounded here. */
+const MAX_STEP_COUNT = 1000;
 
 interface ScrubberProps {
   label: string;
@@ -33,7 +38,7 @@ function Scrubber({
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
   const commitValue = (committed: number): void => {
     setDraggedValue(null);
-    if (committed !== value) onCommit(committed);
+    if (Math.round(committed) !== value) onCommit(Math.round(committed));
   };
   const figure = (
     <Text variant="detail" tone={draggedValue === null ? 'textSecondary' : 'accent'} style={styles.figure}>
@@ -46,8 +51,8 @@ function Scrubber({
         <Slider
           label={label}
           value={value}
-          range={{ minimum, maximum, step: 1 }}
-          onChange={(dragged) => setDraggedValue(dragged === value ? null : dragged)}
+          range={{ minimum, maximum, step: maximum > MAX_STEP_COUNT ? 0 : 1 }}
+          onChange={(dragged) => setDraggedValue(Math.round(dragged) === value ? null : Math.round(dragged))}
           onCommit={commitValue}
           style={styles.slider}
         />
@@ -81,20 +86,36 @@ function PercentageScrubber(): ReactElement {
   );
 }
 
+/** Until the engine has counted the pages, only the first can be shown. */
+function UncountedPages(): ReactElement {
+  const reader = useReader();
+  const isPending = !extractionOutcomes.useRow(reader.documentId);
+  return (
+    <Button
+      isCompact
+      variant={isPending ? 'plain' : 'link'}
+      label={isPending ? 'Counting pages…' : 'Prepare this PDF to turn its pages'}
+      disabled={isPending}
+      onPress={() => retryExtraction(reader.documentId).catch(reportError)}
+    />
+  );
+}
+
 export function PositionSlider(): ReactElement {
   const reader = useReader();
   const page = useReaderState((state) => state.position.page);
   const pageCount = documents.useRow(reader.documentId)?.pageCount;
   if (page === null) return <PercentageScrubber />;
+  if (!pageCount) return <UncountedPages />;
   return (
     <Scrubber
       label="Page"
       value={page}
       minimum={1}
-      maximum={pageCount ?? 1}
-      formatValue={(value) => (pageCount ? `${formatNumber(value)} of ${formatNumber(pageCount)}` : 'Counting pages…')}
+      maximum={pageCount}
+      formatValue={(value) => `${formatNumber(value)} of ${formatNumber(pageCount)}`}
       onCommit={(value) => reader.jumpTo({ page: value, wordIndex: null }).catch(reportError)}
-      onPressValue={pageCount ? () => reader.openSheet({ name: 'goToPage' }) : undefined}
+      onPressValue={() => reader.openSheet({ name: 'goToPage' })}
     />
   );
 }

@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/Button';
 import { ReadingHeader } from '../../../components/Header';
 import { formatNumber, formatReadingTime } from '../../../domain/formatting';
-import { findSectionIndex } from '../../../domain/reader/outline';
 import { documents } from '../../../stores/documents';
 import { leaveReader } from '../DocumentGate';
 import { useReader, useReaderState } from '../readerContext';
 import { useContents } from '../useContents';
 
 function useSubtitle(pageCount: number | null): string {
-  const contents = useContents();
+  const { entries, findSectionIndex } = useContents();
   return useReaderState(({ position, viewMode, text }) => {
     if (position.page === null) {
       return text ? `${formatReadingTime(text.wordCount - (position.wordIndex ?? 0))} left` : '';
     }
-    const section = viewMode === 'page' ? contents[findSectionIndex(contents, position)] : undefined;
+    const section = viewMode === 'page' ? entries[findSectionIndex(position)] : undefined;
     return section?.title ?? `Page ${formatNumber(position.page)}${pageCount ? ` of ${formatNumber(pageCount)}` : ''}`;
   });
 }

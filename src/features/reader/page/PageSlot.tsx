@@ -40,9 +40,10 @@ export const PageSlot = memo(function PageSlot(props: PageSlotProps): ReactEleme
   const pageWords = usePageWords(page, pageSize !== null);
   const isFittedToText = useSetting('fitToText');
   const textBox = useMemo(() => (isFittedToText ? uniteBoxes(pageWords.words) : null), [isFittedToText, pageWords]);
+  const { width, height } = pageSize ?? UNKNOWN_PAGE_SIZE;
   const layout = useMemo(
-    () => computePageLayout(pageSize ?? UNKNOWN_PAGE_SIZE, viewport, frame, textBox),
-    [pageSize, viewport, frame, textBox],
+    () => computePageLayout({ width, height }, viewport, frame, textBox),
+    [width, height, viewport, frame, textBox],
   );
   const zoom = usePageZoom(layout, isCurrent);
   const settled = useSettledTransform(zoom, layout.initial);

@@ -7,6 +7,7 @@ import { StateView } from '../../../components/StateView';
 import { getPageSize, type PageSize } from '../../../domain/pdfInfo';
 import type { Frame } from '../../../domain/reader/pageTransform';
 import { usePdfInfo, usePdfUri } from '../../../stores/documentFiles';
+import { documents } from '../../../stores/documents';
 import { createThemedStyles } from '../../../theme/theme';
 import { CANNOT_OPEN_TITLE, RemoveButton } from '../DocumentGate';
 import { useReader, useReaderState } from '../readerContext';
@@ -43,6 +44,7 @@ export function PageView({ viewport, frame }: { viewport: PageSize; frame: Frame
   const uri = usePdfUri(documentId).data;
   const info = usePdfInfo(documentId);
   const page = useReaderState((state) => state.position.page ?? 1);
+  const pageCount = Math.max(page, documents.useRow(documentId)?.pageCount ?? 1);
   const settledPage = useDebouncedValue(page, SETTLE_DELAY_MS);
   const focusCount = useFocusCount();
   const [failedUri, setFailedUri] = useState<string | null>();
@@ -55,7 +57,6 @@ export function PageView({ viewport, frame }: { viewport: PageSize; frame: Frame
   }, [pagerPosition, page]);
 
   if (!uri || failedUri === uri) return <DrawingFailure />;
-  const pageCount = info?.pageCount ?? page;
   const pages = [...new Set([page, settledPage].flatMap((centre) => [centre - 1, centre, centre + 1]))]
     .filter((slotPage) => slotPage >= 1 && slotPage <= pageCount)
     .sort((first, second) => first - second);

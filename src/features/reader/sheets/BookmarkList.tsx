@@ -19,7 +19,7 @@ import { reportError } from '../../../stores/toasts';
 import { useTheme } from '../../../theme/theme';
 import { removeBookmarks } from '../bookmarkActions';
 import { useReader } from '../readerContext';
-import { formatLocation } from './formatLocation';
+import { formatLocation } from '../formatLocation';
 import { SheetList } from './SheetList';
 
 const labelSchema = z.object({ label: z.string().transform(normalizeTitle).pipe(z.string().min(1, 'Enter a label.')) });

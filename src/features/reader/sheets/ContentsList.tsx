@@ -4,13 +4,12 @@ import { StateView } from '../../../components/StateView';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatNumber } from '../../../domain/formatting';
-import { findSectionIndex } from '../../../domain/reader/outline';
 import type { OutlineEntry } from '../../../domain/readingText/format';
 import { reportError } from '../../../stores/toasts';
 import { SPACING } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
 import { useContents } from '../useContents';
-import { formatLocation } from './formatLocation';
+import { formatLocation } from '../formatLocation';
 import { SheetList } from './SheetList';
 
 const MAX_INDENTED_LEVEL = 4;
@@ -43,8 +42,8 @@ function ContentsRow({ entry, isCurrent }: { entry: OutlineEntry; isCurrent: boo
 }
 
 export function ContentsList(): ReactElement {
-  const entries = useContents();
-  const currentIndex = useReaderState((state) => findSectionIndex(entries, state.position));
+  const { entries, findSectionIndex } = useContents();
+  const currentIndex = useReaderState((state) => findSectionIndex(state.position));
   return (
     <SheetList
       data={entries}

@@ -13,7 +13,7 @@ import { SPACING } from '../../../theme/tokens';
 import type { ReaderController } from '../ReaderController';
 import { useReader } from '../readerContext';
 import { deleteHighlight, exportHighlights } from '../selection/highlightActions';
-import { formatLocation } from './formatLocation';
+import { formatLocation } from '../formatLocation';
 import { Quotation } from './Quotation';
 import { SheetList } from './SheetList';
 

@@ -14,7 +14,7 @@ import { FONTS, SPACING } from '../../../theme/tokens';
 import type { SearchState } from '../DocumentSearch';
 import { useReader, useReaderState } from '../readerContext';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { formatLocation } from './formatLocation';
+import { formatLocation } from '../formatLocation';
 import { SheetList } from './SheetList';
 
 const TYPING_DELAY_MS = 150;

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { Frame } from '../../../domain/reader/pageTransform';
 import { findRowIndex, findWordAtFraction, getWordFraction, type TextRow } from '../../../domain/reader/textRows';
 import type { ReadingText } from '../../../domain/readingText/ReadingText';
@@ -37,6 +38,7 @@ interface TextScroll {
 /** Scrolls the list to the reader's targets, and reports where the user scrolls to. */
 export function useTextScroll({ list, text, rows, hasEnd, frame, lineHeight, layoutKey }: ScrollOptions): TextScroll {
   const reader = useReader();
+  const isMotionReduced = useReducedMotion();
   const [phase, setPhase] = useState<'loading' | 'loaded' | 'positioned'>('loading');
   const tracking = useRef({
     ownScrollCount: 0,
@@ -73,7 +75,11 @@ export function useTextScroll({ list, text, rows, hasEnd, frame, lineHeight, lay
     tracking.current.report = null;
     tracking.current.ownScrollCount += 1;
     const viewOffset = offsetInRow - frame.top - margin;
-    const scrolling = list.current.scrollToIndex({ index, viewOffset, animated: reason === 'speech' });
+    const scrolling = list.current.scrollToIndex({
+      index,
+      viewOffset,
+      animated: reason === 'speech' && !isMotionReduced,
+    });
     setPhase('positioned');
     await scrolling;
     tracking.current.ownScrollCount -= 1;

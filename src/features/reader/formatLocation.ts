@@ -1,5 +1,5 @@
-import { formatNumber } from '../../../domain/formatting';
-import type { ReaderPosition } from '../../../domain/reader/outline';
+import { formatNumber } from '../../domain/formatting';
+import type { ReaderPosition } from '../../domain/reader/outline';
 
 /** `Page 12`, or `40%` in an article of `wordCount` words. */
 export function formatLocation({ page, wordIndex }: ReaderPosition, wordCount: number): string {
