@@ -2,6 +2,7 @@ import { documentVisits, documents } from '../../src/stores/documents';
 import { extractionOutcomes } from '../../src/stores/extraction';
 import { navigation } from '../../src/stores/navigation';
 import { progressRecords } from '../../src/stores/progress';
+import { loadReadingText } from '../../src/stores/readingTexts';
 import { setSetting } from '../../src/stores/settings';
 import { exposeControls } from '../controls';
 import { addSampleArticle } from '../sampleLibrary';
@@ -11,6 +12,7 @@ export const appControls = {
   documents,
   documentVisits,
   extractionOutcomes,
+  loadReadingText,
   navigation,
   progressRecords,
   setSetting,
