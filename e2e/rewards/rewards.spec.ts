@@ -66,6 +66,15 @@ test('the banner is hidden while listening', async ({ page }) => {
   await expect(getBanner(page)).toBeHidden();
 });
 
+test('Upgrade closes the sheet and opens Premium', async ({ page }) => {
+  await openSettings(page);
+  await getButton(page, /^AI summaries, /).click();
+  const sheet = getSheet(page, 'AI summaries allowance');
+  await sheet.getByRole('button', { name: 'Upgrade' }).click();
+  await sheet.waitFor({ state: 'detached' });
+  await expect(page.getByRole('heading', { name: 'Premium', exact: true })).toBeVisible();
+});
+
 test('a reported banner is sent to the server and closed', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Stats');

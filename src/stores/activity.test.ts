@@ -67,6 +67,16 @@ describe('sessions', () => {
     expect(getTotals().seconds).toBe(60);
   });
 
+  it('adds to a stored date without losing its sessions or those of other dates', async () => {
+    readForMinutes(1);
+    advanceSeconds(24 * 3600);
+    readForMinutes(2);
+    await restartStores();
+    advanceSeconds(3600);
+    readForMinutes(3);
+    expect(new Set(readingSessions.getAll().map(({ seconds }) => seconds))).toEqual(new Set([60, 120, 180]));
+  });
+
   it('counts listening over an open page once, as listening', () => {
     const reader = beginActivity();
     advanceSeconds(10);
@@ -197,7 +207,7 @@ describe('goals and streaks', () => {
     const [session] = readingSessions.getAll();
     advanceSeconds(24 * 3600);
     const times = { startedAt: session.endedAt, endedAt: session.endedAt + 300_000 };
-    await readingSessions.table.putRows([{ ...session, ...times, id: 'synced', deviceId: 'tablet' }]);
+    await readingSessions.table.putRows([{ ...session, ...times, id: `${TODAY}_synced`, deviceId: 'tablet' }]);
     expect(streakDays.getAll().map(({ id }) => id)).toEqual([TODAY]);
   });
 

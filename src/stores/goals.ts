@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { addDays, getLocalDate, type LocalDate } from '../domain/localDate';
 import { computeDayTotals } from '../domain/stats/dayTotals';
 import { isGoalMet, selectActiveGoals, type GoalTarget } from '../domain/stats/goals';
-import type { GoalRecord } from '../domain/stats/records';
+import { getSessionDate, type GoalRecord } from '../domain/stats/records';
 import { computeStreak, type Streak } from '../domain/stats/streak';
 import { createId } from '../services/ids';
 import { getServices } from '../services/Services';
@@ -70,9 +70,7 @@ function qualifyDate(date: LocalDate): void {
 export function startStreakUpdates(): () => void {
   const stopFunctions = [
     goals.subscribe(() => qualifyDate(getToday())),
-    readingSessions.subscribe((ids) =>
-      new Set(ids.flatMap((id) => readingSessions.get(id)?.date ?? [])).forEach(qualifyDate),
-    ),
+    readingSessions.subscribe((ids) => new Set(ids.map(getSessionDate)).forEach(qualifyDate)),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -19,7 +19,7 @@ export const REWARD_KINDS = [
 export type RewardKind = (typeof REWARD_KINDS)[number];
 
 /** The sum of the unexpired grants of each kind, in the reward's own unit. */
-export type GrantTotals = Partial<Record<RewardKind, number>>;
+type GrantTotals = Partial<Record<RewardKind, number>>;
 
 export interface Allowance {
   /** `Infinity` when the tier has no limit. */

@@ -26,7 +26,7 @@ export interface Activity {
   stop(): void;
 }
 
-export interface TrackerDependencies {
+interface TrackerDependencies {
   clock: { getTime(): number; getMonotonicTime(): number; getTimeZone(): string };
   createId(): string;
   saveSession(session: SessionFields): void;
@@ -163,7 +163,7 @@ export class ActivityTracker {
     if (isContinued) return session;
     this.saveSession();
     this.session = {
-      id: this.dependencies.createId(),
+      id: `${date}_${this.dependencies.createId()}`,
       documentId,
       mode,
       date,

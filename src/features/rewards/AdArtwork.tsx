@@ -15,14 +15,15 @@ export function openAdTarget({ url }: AdCreative): void {
   else navigation.navigate('Premium');
 }
 
-/** The creative's square image. An icon on the gradient shows while it loads, or when there is none. */
+/** The creative's square image, or an icon when it has none. */
 export function AdArtwork({ creative, size }: { creative: AdCreative; size: number }): ReactElement {
   const shape = { width: size, height: size, borderRadius: Math.max(RADII.tile, size * 0.16) };
   return (
     <Gradient aria-hidden style={[styles.artwork, shape]}>
-      <Icon name={creative.url ? 'megaphone' : 'diamond'} size={size * 0.45} color={FIXED_COLORS.white} />
-      {!!creative.imagePath && (
+      {creative.imagePath ? (
         <Image source={getServices().apiUrl + creative.imagePath} alt="" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon name={creative.url ? 'megaphone' : 'diamond'} size={size * 0.45} color={FIXED_COLORS.white} />
       )}
     </Gradient>
   );

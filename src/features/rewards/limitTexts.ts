@@ -10,7 +10,7 @@ import { formatCount } from '../../domain/formatting';
 import type { LimitSheetKind } from '../../stores/limitSheet';
 import type { RewardFailure } from '../../stores/rewards';
 
-export interface LimitText {
+interface LimitText {
   title: string;
   message: string;
 }
