@@ -25,7 +25,7 @@ export interface Collection<Synced extends SyncedRecord> extends TableReader<Syn
 export function createCollection<Synced extends SyncedRecord>(
   type: string,
   schema: z.ZodType<Synced>,
-  options: Pick<TableOptions<Synced>, 'getGroupKey'> = {},
+  options: Pick<TableOptions<Synced>, 'getGroupKey' | 'getGroupKeyFromId'> = {},
 ): Collection<Synced> {
   const table = createTable(type, schema, { ...options, isHidden: (record) => record.deleted });
 

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 import { createStore, useStore } from 'zustand';
-import { takeRows } from './readRows';
+import { takePartitions, takeRows, type Partitions } from './readRows';
 import { getSnapshot, type Snapshot } from './snapshot';
 
 export interface TableOptions<Row> {
   /** Indexes rows, such as highlights by document, for `getGroup`. */
   getGroupKey?: (row: Row) => string;
+  /** For a long history whose ids contain the group key: a stored group is then validated only when it is first read. */
+  getGroupKeyFromId?: (id: string) => string;
   /** Leaves a row out of `getAll` and `getGroup`. */
   isHidden?: (row: Row) => boolean;
 }
@@ -36,13 +38,14 @@ export interface Table<Row> extends TableReader<Row> {
 export function createTable<Row extends { id: string }>(
   name: string,
   schema: z.ZodType<Row>,
-  { getGroupKey = () => '', isHidden = () => false }: TableOptions<Row> = {},
+  { getGroupKey = () => '', getGroupKeyFromId, isHidden = () => false }: TableOptions<Row> = {},
 ): Table<Row> {
   const changes = createStore<{ ids: readonly string[] }>(() => ({ ids: [] }));
   const rows = new Map<string, Row>();
   const groups = new Map<string, Map<string, Row>>();
   const groupArrays = new Map<string, readonly Row[]>();
   let allRows: readonly Row[] | null = null;
+  let unreadPartitions: Partitions = new Map();
   let loadedSnapshot: Snapshot | null = null;
 
   function setRow(id: string, row: Row | undefined): void {
@@ -63,19 +66,27 @@ export function createTable<Row extends { id: string }>(
     groupArrays.delete(groupKey);
   }
 
-  function getRows(): Map<string, Row> {
+  /** Reads the stored rows of at least `groupKey`'s group, or all of them. */
+  function getRows(groupKey?: string): Map<string, Row> {
     if (loadedSnapshot !== getSnapshot()) {
       loadedSnapshot = getSnapshot();
       for (const id of [...rows.keys()]) setRow(id, undefined);
-      for (const row of takeRows(loadedSnapshot, name, schema)) setRow(row.id, row);
+      unreadPartitions = takePartitions(loadedSnapshot, name, getGroupKeyFromId ?? (() => ''));
+    }
+    for (const partitionKey of getGroupKeyFromId && groupKey !== undefined ? [groupKey] : unreadPartitions.keys()) {
+      for (const row of takeRows(unreadPartitions, partitionKey, schema)) setRow(row.id, row);
     }
     return rows;
+  }
+
+  function getStored(id: string): Row | undefined {
+    return getRows(getGroupKeyFromId?.(id)).get(id);
   }
 
   async function applyChanges(updates: [string, Row | undefined][], store: () => Promise<void>): Promise<void> {
     if (updates.length === 0) return;
     const ids = updates.map(([id]) => id);
-    const previousRows = ids.map((id) => getRows().get(id));
+    const previousRows = ids.map(getStored);
     for (const [id, row] of updates) setRow(id, row);
     // Storing starts before the listeners run, so that a write made by a listener is stored after this one.
     const storing = store();
@@ -92,7 +103,7 @@ export function createTable<Row extends { id: string }>(
   }
 
   function get(id: string): Row | undefined {
-    const row = getRows().get(id);
+    const row = getStored(id);
     return row && !isHidden(row) ? row : undefined;
   }
 
@@ -103,7 +114,7 @@ export function createTable<Row extends { id: string }>(
   }
 
   function getGroup(groupKey: string): readonly Row[] {
-    getRows();
+    getRows(groupKey);
     if (!groupArrays.has(groupKey)) groupArrays.set(groupKey, [...(groups.get(groupKey)?.values() ?? [])]);
     return groupArrays.get(groupKey)!;
   }
@@ -112,7 +123,7 @@ export function createTable<Row extends { id: string }>(
     get,
     getAll,
     getGroup,
-    getStored: (id) => getRows().get(id),
+    getStored,
     getAllStored: () => [...getRows().values()],
     useRow: (id) => useStore(changes, () => get(id)),
     useAll: () => useStore(changes, getAll),
