@@ -174,6 +174,17 @@ describe('blocks outside the body', () => {
     expect(analyzeLines(lines, rules)).toEqual(['table: Name Role', 'table: Ada Keeper', 'table: Bram Pilot']);
   });
 
+  it('leaves the next column of text out of a table', () => {
+    const cells = [...HEIGHTS, ['Oban', '4.0', '0.6']].flatMap((row, index) =>
+      row.map((text, column) => ({ text, x: 50 + 50 * column, y: 100 + 14 * index })),
+    );
+    const lines = [...cells, { text: 'Notes', x: 220, y: 100, fontSize: 13 }, ...layOutColumn('Second', 220, 114)];
+    expect(analyzeLines(lines).filter((block) => !block.startsWith('table'))).toEqual([
+      'heading: Notes',
+      'paragraph: Second column',
+    ]);
+  });
+
   it('keeps the rows in the body when the document is mostly tables', () => {
     expect(analyzeLines(layOutCells(HEIGHTS, 200), [], { ...BODY_STYLE, isTabular: true })).toContain(
       'paragraph: Dover 6.8',

@@ -1,5 +1,6 @@
 import bidiFactory from 'bidi-js';
 import { allocateCharacters, DRAWN_SPACE, isRightToLeft, NO_SPACE } from './characters';
+import { getMedian } from './geometry';
 import { selectUnits } from './lineText';
 import type { LineText } from './lineText';
 import type { Characters } from './types';
@@ -53,7 +54,7 @@ export function sortVisually(characters: Characters): Characters {
     }
 
     const spaceXs = findSpaces(characters, row);
-    const baseline = row.map((index) => baselines[index]!).sort((first, second) => first - second)[row.length >> 1]!;
+    const baseline = getMedian(row.map((index) => baselines[index]!));
     const clusters = groupClusters(characters, row).sort((first, second) => getCentre(first) - getCentre(second));
     clusters.forEach((cluster, position) => {
       const previous = clusters[position - 1] ?? cluster;

@@ -56,8 +56,11 @@ export function countCharacters({ codePoints, count }: Characters, predicate: (c
   return matchCount;
 }
 
-/** Leaves out the extended Latin and Greek, punctuation and symbols that lie above `FIRST_COMPLEX_SCRIPT`. */
+/** Hebrew, Arabic, and the scripts of South and South-East Asia, whose glyphs depend on their neighbours. */
+export function isShapedScript(codePoint: number): boolean {
+  return codePoint >= FIRST_COMPLEX_SCRIPT && (codePoint < 0x1e00 || isRightToLeft(codePoint));
+}
+
 export function isComplexScript(codePoint: number): boolean {
-  if (codePoint < 0x2e80) return codePoint >= FIRST_COMPLEX_SCRIPT && codePoint < 0x1e00;
-  return codePoint < 0xd800 || isUnspacedScript(codePoint) || isRightToLeft(codePoint);
+  return isShapedScript(codePoint) || isUnspacedScript(codePoint) || isHangul(codePoint);
 }

@@ -65,3 +65,8 @@ export function turnRectangle({ left, top, right, bottom }: Rectangle, page: Siz
       return { left: top, top: page.width - right, right: bottom, bottom: page.width - left };
   }
 }
+
+/** Sorts `values` in place. */
+export function getMedian(values: number[]): number {
+  return values.sort((first, second) => first - second)[values.length >> 1]!;
+}

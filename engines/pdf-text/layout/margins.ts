@@ -6,6 +6,8 @@ export interface MarginRow {
   text: string;
   /** The longest line without its numbers and punctuation, which is what a header repeats. */
   key: string;
+  /** The numbers in that line. */
+  numbers: string[];
   fontSize: number;
   /** From the edge to the baseline. */
   distance: number;
@@ -74,6 +76,7 @@ function collectRows(lines: Line[], height: number, isTop: boolean): MarginRow[]
       lines: rowLines,
       text: rowLines.map(({ text }) => text).join(' '),
       key: PAGE_NUMBER.test(longest.text) ? '' : longest.text.toLowerCase().replace(NUMBERS_AND_PUNCTUATION, ''),
+      numbers: longest.text.match(/\d+/g) ?? [],
       fontSize: longest.fontSize,
       distance,
       gap: !next ? Infinity : isTop ? next.top - last.bottom : last.top - next.bottom,

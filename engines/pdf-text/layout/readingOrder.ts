@@ -1,4 +1,4 @@
-import { getBounds, getHorizontalOverlap, getWidth } from './geometry';
+import { getBounds, getHorizontalOverlap, getMedian, getWidth } from './geometry';
 import type { Block } from './types';
 
 /** Columns narrower than this are labels, numbers or cells, and are read across. */
@@ -78,7 +78,6 @@ const splitBands = (blocks: Block[]): Block[][] => splitAlong(blocks, 'top', 'bo
 
 /** Text that wraps round a box runs under it for a line or two, so here a block is as wide as most of its lines. */
 function splitWrappedColumns(blocks: Block[]): Block[][] {
-  const getMedian = (values: number[]): number => values.sort((first, second) => first - second)[values.length >> 1]!;
   const originals = new Map(
     blocks.map((block) => {
       const [left, right] = [

@@ -11,6 +11,7 @@ const MIN_RULE_WIDTH_POINTS = 60;
 const MAX_PROSE_BAND_HEIGHT_EMS = 12;
 const MAX_EMPTY_BAND_HEIGHT_POINTS = 30;
 const MAX_WRAPPED_ROW_COUNT = 5;
+const MIN_SENTENCE_WORD_COUNT = 8;
 /** Graph paper and hatching have more rules than any table. */
 const MAX_RULE_COUNT = 300;
 
@@ -60,7 +61,9 @@ function classifyBand(band: Rectangle, lines: Line[], cellRowCount: number, pros
   if (lines.some(({ text }) => isCaptionStart(text))) return 'text';
   const heightEms = getHeight(band) / first.fontSize;
   const prose = lines.filter((line) => proseLines.has(line));
-  if (prose.filter((line) => getWidth(line) > 0.8 * getWidth(band)).length >= 2) return 'text';
+  const isSentence = ({ text }: Line): boolean => (text.match(/ \p{Ll}{2}/gu)?.length ?? 0) >= MIN_SENTENCE_WORD_COUNT;
+  const spanning = prose.filter((line) => getWidth(line) > 0.8 * getWidth(band));
+  if (spanning.length >= 2 || spanning.some(isSentence)) return 'text';
   if (heightEms > MAX_PROSE_BAND_HEIGHT_EMS && prose.length > lines.length / 4) return 'text';
   if (cellRowCount > 0) return 'cells';
   return heightEms < 3 ? 'title' : 'text';

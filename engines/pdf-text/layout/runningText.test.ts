@@ -54,3 +54,16 @@ it('keeps a paragraph that every page repeats', () => {
 it('keeps the only line of each page', () => {
   expect(findRunningTexts(5, (index) => [{ text: `Card number ${index}`, x: 50, y: 60 }]).flat()).toEqual([]);
 });
+
+it('keeps a heading that opens two pages where other pages have body text', () => {
+  const layOutPage = (index) =>
+    index % 3 === 0
+      ? [{ text: `Exercise ${index + 1}`, x: 50, y: 60, font: 'bold' }, ...layOutBody(index)]
+      : layOutBody(index, 60);
+  expect(findRunningTexts(6, layOutPage).flat()).toEqual([]);
+});
+
+it('finds a header that ends in an abbreviation', () => {
+  const layOutPage = (index) => [{ text: 'Lee et al.', x: 50, y: 40 }, ...layOutBody(index)];
+  expect(findRunningTexts(2, layOutPage)).toEqual([['Lee et al.'], ['Lee et al.']]);
+});

@@ -1,7 +1,7 @@
 import { isSmallPrint } from './bodyStyle';
 import { isSameSize } from './geometry';
 import type { MarginRow, Margins } from './margins';
-import { endsSentence, LETTER, LOWERCASE_START, NOTE_MARK_START } from './patterns';
+import { LETTER, LOWERCASE_START, NOTE_MARK_START } from './patterns';
 import type { Line } from './types';
 
 const POSITION_TOLERANCE_POINTS = 3;
@@ -12,10 +12,15 @@ const MAX_PAGE_NUMBER_SIZE_RATIO = 1.8;
 /** A header has a left, a centre and a right part; a row with more belongs to a table. */
 const MAX_PART_COUNT = 3;
 
+/** A header can end in an abbreviation or in capitals, but not as a sentence does. */
+const PLAIN_SENTENCE_END = /(?: \p{Ll}{3,}|\d)[.!?]$/u;
+
 interface Evidence {
   /** The rows at the same position and size on the pages nearby. */
   peers: MarginRow[];
   neighborCount: number;
+  /** How many of those pages have body text this near the edge. */
+  bodyPageCount: number;
   bodySize: number;
   isTop: boolean;
 }
@@ -28,6 +33,7 @@ export function findRunningLines(margins: Margins, neighbors: Margins[], bodySiz
       const evidence = {
         peers: findPeers(row, neighbors, edge),
         neighborCount: neighbors.length,
+        bodyPageCount: neighbors.filter((neighbor) => hasBodyAt(row.distance, neighbor, edge)).length,
         bodySize,
         isTop: edge === 0,
       };
@@ -52,6 +58,16 @@ export function findRunningLines(margins: Margins, neighbors: Margins[], bodySiz
   return lines;
 }
 
+function hasBodyAt(distance: number, { edges, minSeparation }: Margins, edge: number): boolean {
+  const [first, second] = edges[edge]!;
+  return (
+    !!first &&
+    !!second &&
+    first.distance < distance + POSITION_TOLERANCE_POINTS &&
+    Math.max(first.gap, second.gap) < minSeparation
+  );
+}
+
 function findPeers(row: MarginRow, neighbors: Margins[], edge: number): MarginRow[] {
   const peers: MarginRow[] = [];
   for (const neighbor of neighbors) {
@@ -63,18 +79,24 @@ function findPeers(row: MarginRow, neighbors: Margins[], edge: number): MarginRo
   return peers;
 }
 
-function isRepeated(row: MarginRow, { peers, neighborCount, bodySize, isTop }: Evidence): boolean {
-  const { key, isOuter, hasPageNumber, fontSize, text } = row;
-  if (key === '') return hasPageNumber && peers.some((peer) => peer.hasPageNumber && peer.text !== text);
-  const repeatCount = peers.filter((peer) => peer.key === key).length;
-  if (repeatCount === 0) return false;
-  if (fontSize > MAX_SIZE_RATIO * bodySize || row.lines.length > MAX_PART_COUNT) {
-    const isNumberedHeading = !hasPageNumber && peers.some((peer) => peer.key === key && peer.text !== text);
-    return isOuter && !isNumberedHeading && repeatCount >= Math.max(2, EVERY_PAGE_SHARE * neighborCount);
+/** From page to page, a header changes by its page number at most. */
+function repeatsText(row: MarginRow, peer: MarginRow): boolean {
+  if (peer.key !== row.key) return false;
+  return row.hasPageNumber || row.numbers.filter((number) => !peer.numbers.includes(number)).length <= 1;
+}
+
+function isRepeated(row: MarginRow, { peers, neighborCount, bodyPageCount, bodySize, isTop }: Evidence): boolean {
+  const { isOuter, hasPageNumber, text } = row;
+  if (row.key === '') return hasPageNumber && peers.some((peer) => peer.hasPageNumber && peer.text !== text);
+  const repeats = peers.filter((peer) => repeatsText(row, peer));
+  if (repeats.length === 0) return false;
+  if (row.fontSize > MAX_SIZE_RATIO * bodySize || row.lines.length > MAX_PART_COUNT) {
+    const isNumberedHeading = !hasPageNumber && repeats.some((peer) => peer.text !== text);
+    return isOuter && !isNumberedHeading && repeats.length >= Math.max(2, EVERY_PAGE_SHARE * neighborCount);
   }
-  const isSmall = isSmallPrint(row, bodySize);
-  if (!isSmall && isTop && !hasPageNumber && endsSentence(text)) return false;
-  return isOuter || isSmall || hasPageNumber || repeatCount >= 3;
+  if (hasPageNumber || isSmallPrint(row, bodySize)) return true;
+  if (bodyPageCount > repeats.length || (isTop && PLAIN_SENTENCE_END.test(text))) return false;
+  return isOuter || repeats.length >= 3;
 }
 
 /** Judges a separate row whose text occurs on no page nearby. `outerRows` are the running rows between it and the edge. */

@@ -1,4 +1,11 @@
-import { DRAWN_SPACE, FIRST_COMPLEX_SCRIPT, isComplexScript, isUnspacedScript, NO_SPACE } from './characters';
+import {
+  DRAWN_SPACE,
+  FIRST_COMPLEX_SCRIPT,
+  isComplexScript,
+  isShapedScript,
+  isUnspacedScript,
+  NO_SPACE,
+} from './characters';
 import type { Fragment } from './fragments';
 import type { Characters } from './types';
 
@@ -44,14 +51,14 @@ function isScriptName(
 }
 
 /**
- * The boxes of shaped glyphs leave gaps that PDFium takes for spaces. Where a page draws the spaces of its complex
+ * The boxes of shaped glyphs leave gaps that PDFium takes for spaces. Where a page draws the spaces of such a
  * script, the ones that PDFium adds inside it are dropped.
  */
 export function dropFalseSpaces({ count, codePoints, spaces }: Characters): void {
   const addedIndexes: number[] = [];
   let drawnCount = 0;
   for (let index = 1; index < count; index++) {
-    if (spaces[index] === NO_SPACE || !isComplexScript(codePoints[index]!) || !isComplexScript(codePoints[index - 1]!))
+    if (spaces[index] === NO_SPACE || !isShapedScript(codePoints[index]!) || !isShapedScript(codePoints[index - 1]!))
       continue;
     if (spaces[index] === DRAWN_SPACE) drawnCount++;
     else addedIndexes.push(index);

@@ -3,6 +3,7 @@ import {
   extendRectangle,
   getBounds,
   getHorizontalOverlap,
+  getMedian,
   getVerticalOverlap,
   getWidth,
 } from './geometry';
@@ -25,9 +26,12 @@ interface Grid extends Rectangle {
 export function findTables(lines: Line[], proseLines: Set<Line>, graphics: Graphic[]): Block[][] {
   const areas = findRuledAreas(lines, proseLines, graphics);
   for (const grid of groupRows(findCellRows(lines, proseLines), proseLines).filter(isTable)) {
-    const ruledArea = areas.find((area) => getHorizontalOverlap(area, grid) > 0 && getVerticalOverlap(area, grid) > 0);
-    if (ruledArea) extendRectangle(ruledArea, grid);
-    else areas.push(grid);
+    const area = trimToColumn(grid, proseLines);
+    const ruledArea = areas.find(
+      (other) => getHorizontalOverlap(other, area) > 0 && getVerticalOverlap(other, area) > 0,
+    );
+    if (ruledArea) extendRectangle(ruledArea, { ...ruledArea, top: area.top, bottom: area.bottom });
+    else areas.push(area);
   }
   const usedLines = new Set<Line>();
   return areas.flatMap((area) => {
@@ -72,6 +76,20 @@ function groupRows(rows: Line[][], proseLines: Set<Line>): Grid[] {
     } else grids.push({ ...bounds, rows: [row] });
   }
   return grids;
+}
+
+/** A short line in the next column of text can pass for a cell, and would draw that whole column into the table. */
+function trimToColumn(grid: Grid, proseLines: Set<Line>): Rectangle {
+  const area = getBounds([grid]);
+  const rowBounds = grid.rows.map(getBounds);
+  const left = getMedian(rowBounds.map((row) => row.left));
+  const right = getMedian(rowBounds.map((row) => row.right));
+  for (const line of proseLines) {
+    if (getVerticalOverlap(line, grid) <= 0) continue;
+    if (line.left > right) area.right = Math.min(area.right, line.left - 1);
+    if (line.right < left) area.left = Math.max(area.left, line.right + 1);
+  }
+  return area;
 }
 
 function hasProseBetween(upper: Rectangle, lower: Rectangle, proseLines: Set<Line>): boolean {

@@ -2,7 +2,7 @@ import {
   allocateCharacters,
   DRAWN_SPACE,
   isComplexScript,
-  isUnspacedScript,
+  isShapedScript,
   UNVERIFIED_SPACE,
 } from '../layout/characters';
 import type { Characters, TextStyle } from '../layout/types';
@@ -116,7 +116,7 @@ class CharacterReader {
     let left: number, right: number, baseline: number;
     if (style.direction === 0) {
       // The characters of one shaped glyph share an origin, which keeps them together.
-      left = (isComplexScript(codePoint) && !isUnspacedScript(codePoint) ? x : Math.max(x, box[0]!)) - crop.left;
+      left = (isShapedScript(codePoint) ? x : Math.max(x, box[0]!)) - crop.left;
       right = box[2]! - crop.left;
       baseline = crop.top - y;
     } else if (style.direction === 1) {
