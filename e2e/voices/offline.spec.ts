@@ -35,7 +35,7 @@ test('a downloaded voice synthesises a paragraph with the network off', async ({
 test('a downloaded voice reads a document to its end offline, moving the word mark', async ({ page, voiceApiUrl }) => {
   await openVoicesAsSubscriber(page, voiceApiUrl);
   await downloadVoice(page, 'Miles');
-  await getButton(page, 'Use Miles').click();
+  await getButton(page, 'Listen with Miles').click();
   const documentId = await addArticle(page, 'Tides', [
     'The tide comes in and the boats begin to rise.',
     'Then it goes out again.',

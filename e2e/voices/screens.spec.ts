@@ -40,7 +40,7 @@ test('voices screens', async ({ page, voiceApiUrl }) => {
   await restartApp(page);
   await page.evaluate(() => pagelark.app.navigation.navigate('Voices'));
   await getButton(page, 'Resume Clara').click();
-  await getButton(page, 'Use Clara').click();
+  await getButton(page, 'Listen with Clara').click();
   await page.route('**/voices/awb/file', (route) => route.abort());
   await getButton(page, 'Download Angus').click();
   await expect(getVoiceCard(page, 'Angus').getByRole('alert')).toContainText('No connection');

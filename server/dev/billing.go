@@ -29,7 +29,7 @@ func (verifier fakeVerifier) VerifyPurchase(_ context.Context, proof string) (bi
 		RevokedAt *time.Time `json:"revokedAt"`
 	}
 	if err := json.Unmarshal([]byte(proof), &statement); err != nil {
-		return billing.Purchase{}, fmt.Errorf("%w: %v", billing.ErrPurchaseInvalid, err)
+		return billing.Purchase{}, fmt.Errorf("%w: %w", billing.ErrPurchaseInvalid, err)
 	}
 	if !billing.IsPremiumProduct(statement.ProductID) {
 		return billing.Purchase{}, fmt.Errorf("%w: productId %q is unknown", billing.ErrPurchaseInvalid, statement.ProductID)

@@ -1,6 +1,6 @@
 import { computeSavingPercent, createPlans, formatMonthlyPrice } from './plans';
 
-const createProduct = (id, price, currencyCode = 'USD') => ({ id, price, currencyCode, displayPrice: String(price) });
+const createProduct = (id, price) => ({ id, price, currencyCode: 'USD', displayPrice: String(price) });
 
 it('lists the yearly plan first and leaves out unknown products', () => {
   const plans = createPlans([
@@ -29,10 +29,10 @@ it('states no saving when the store has no monthly plan', () => {
 });
 
 it.each([
-  [34.99, 'USD', '$2.92'],
-  [5000, 'JPY', '¥417'],
-])('formats a year at %d %s as %s a month', (price, currencyCode, expected) => {
-  expect(formatMonthlyPrice(createPlans([createProduct('premium_yearly', price, currencyCode)])[0], 'en-US')).toBe(
-    expected,
-  );
+  ['$34.99', '$2.92', 34.99, 'USD', 'en-GB'],
+  ['¥15,000', '¥1,250', 15_000, 'JPY', 'ja-JP'],
+  ['1.234,56 kr.', '102,88 kr.', 1234.56, 'DKK', 'da-DK'],
+])('formats a year at %s as %s a month', (displayPrice, expected, price, currencyCode, locale) => {
+  const [plan] = createPlans([{ id: 'premium_yearly', displayPrice, price, currencyCode }]);
+  expect(formatMonthlyPrice(plan, locale)).toBe(expected);
 });

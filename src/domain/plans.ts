@@ -33,7 +33,15 @@ export function computeSavingPercent(plan: Plan, plans: readonly Plan[]): number
   return Math.max(0, Math.floor(Number(percent.toFixed(6))));
 }
 
-/** What `plan` costs for one month. An undefined `locale` is the device's. */
-export function formatMonthlyPrice({ price, monthCount, currencyCode }: Plan, locale?: string): string {
-  return new Intl.NumberFormat(locale, { style: 'currency', currency: currencyCode }).format(price / monthCount);
+const AMOUNT_PATTERN = /\p{Nd}(?:[\p{Nd}\s.,'’٫٬]*\p{Nd})?/u;
+
+/**
+ * What `plan` costs for one month, with the store's own currency sign: the device's locale may write `US$` where the
+ * store writes `$`. An undefined `locale` is the device's.
+ */
+export function formatMonthlyPrice({ price, displayPrice, monthCount, currencyCode }: Plan, locale?: string): string {
+  const formatted = new Intl.NumberFormat(locale, { style: 'currency', currency: currencyCode }).format(
+    price / monthCount,
+  );
+  return displayPrice.replace(AMOUNT_PATTERN, () => AMOUNT_PATTERN.exec(formatted)![0]);
 }

@@ -51,7 +51,7 @@ func decodeSignedPayload(jws string, claims appleClaims, rootSHA256 string) erro
 		return chain[0].PublicKey, verifyCertificateChain(chain, rootSHA256, claims.getSignedAt())
 	}
 	if _, err := jwt.ParseWithClaims(jws, claims, getSigningKey, jwt.WithValidMethods([]string{"ES256"})); err != nil {
-		return fmt.Errorf("%w: %v", ErrPurchaseInvalid, err)
+		return fmt.Errorf("%w: %w", ErrPurchaseInvalid, err)
 	}
 	return nil
 }

@@ -92,7 +92,7 @@ func (client *googleClient) getSubscription(ctx context.Context, purchaseToken s
 	}
 	var subscription googleSubscription
 	if err := json.Unmarshal(body, &subscription); err != nil {
-		return googleSubscription{}, fmt.Errorf("%w: parse subscription: %v", ErrStoreUnavailable, err)
+		return googleSubscription{}, fmt.Errorf("%w: parse subscription: %w", ErrStoreUnavailable, err)
 	}
 	return subscription, nil
 }
@@ -112,7 +112,7 @@ func (client *googleClient) sendRequest(ctx context.Context, method, path string
 	response, err := client.httpClient.Do(request)
 	if err != nil {
 		// The outer url.Error quotes the address, which contains the purchase token.
-		return nil, fmt.Errorf("%w: %v", ErrStoreUnavailable, errors.Unwrap(err))
+		return nil, fmt.Errorf("%w: %w", ErrStoreUnavailable, errors.Unwrap(err))
 	}
 	defer response.Body.Close()
 
@@ -120,7 +120,7 @@ func (client *googleClient) sendRequest(ctx context.Context, method, path string
 	case http.StatusOK, http.StatusNoContent:
 		responseBody, err := io.ReadAll(io.LimitReader(response.Body, maxGoogleResponseBytes))
 		if err != nil {
-			return nil, fmt.Errorf("%w: read response: %v", ErrStoreUnavailable, err)
+			return nil, fmt.Errorf("%w: read response: %w", ErrStoreUnavailable, err)
 		}
 		return responseBody, nil
 	case http.StatusGone:

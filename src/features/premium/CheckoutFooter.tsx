@@ -35,7 +35,7 @@ export function CheckoutFooter({ plan, isSignedIn, isBusy, onSubscribe }: Checko
       <Button label={isSignedIn ? 'Subscribe' : 'Sign in to subscribe'} isBusy={isBusy} onPress={onSubscribe} />
       <View style={styles.terms}>
         <Text variant="caption" tone="textSecondary" align="center" style={styles.renewal}>
-          {plan.displayPrice} a {plan.period} until you cancel
+          Renews at {plan.displayPrice} a {plan.period} until cancelled
         </Text>
         <LegalLink label="Terms" topic="terms" />
         <LegalLink label="Privacy" topic="privacy" />
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   // The links' touch targets supply the space beneath the text.
   footer: { marginBottom: -SPACING.md },
   terms: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  renewal: { flexShrink: 1 },
+  renewal: { flexShrink: 1, paddingVertical: SPACING.sm },
   link: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

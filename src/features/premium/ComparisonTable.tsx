@@ -41,7 +41,7 @@ export function ComparisonTable(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
-  feature: { flex: 1.25 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  feature: { flex: 1.3 },
   value: { flex: 1 },
 });

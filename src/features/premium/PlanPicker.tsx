@@ -50,7 +50,7 @@ export function PlanPicker({ plans, selectedId, disabled, onSelect }: PlanPicker
                   {plan.monthCount > 1 ? `${formatMonthlyPrice(plan)} a month` : 'Cancel any time'}
                 </Text>
               </View>
-              <Text variant="heading">{plan.displayPrice}</Text>
+              <Text variant="title">{plan.displayPrice}</Text>
             </View>
           </Touchable>
         );

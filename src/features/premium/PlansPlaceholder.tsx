@@ -27,9 +27,7 @@ export function PlansPlaceholder({ error, onRetry }: { error: Error | null; onRe
         {isOffline ? 'No connection' : 'The store isn’t available'}
       </Text>
       <Text variant="detail" tone="textSecondary" align="center">
-        {isOffline
-          ? 'Go online to see the plans and prices.'
-          : 'Subscriptions can’t be bought on this phone right now.'}
+        {isOffline ? 'Go online to see the plans and prices.' : 'Premium can’t be bought here right now.'}
       </Text>
       <Button isCompact variant="secondary" icon="refresh" label="Try again" onPress={onRetry} />
     </Card>

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { installBillingServices } from '../../../test/billingServer';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { setEntitlement } from '../../stores/entitlement';
 import { navigation } from '../../stores/navigation';
+import { queryClient } from '../../stores/queryClient';
 import { COMPARISON_ROWS } from './comparison';
 import { PremiumScreen } from './PremiumScreen';
 
@@ -58,6 +59,7 @@ it.each([
   await setEntitlement({ tier: 'premium', validUntil: '2100-01-01T00:00:00Z', source });
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   renderWithProviders(<PremiumScreen />);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await pressButton(/^Manage subscription/);
   expect(openUrl).toHaveBeenCalledWith(expected);
 });

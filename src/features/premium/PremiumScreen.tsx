@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { RowCard, Section } from '../../components/Card';
 import { Header, HeaderAction } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
+import { Notice } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import type { PlanId } from '../../domain/plans';
 import { openSignIn, useAccount } from '../../stores/account';
@@ -32,6 +33,7 @@ function OfferScreen(): ReactElement {
     onSuccess: (outcome) => outcome === 'active' && showToast({ message: 'Welcome to Premium' }),
   });
   const plan = plans.data?.find(({ id }) => id === chosenId) ?? plans.data?.[0];
+  const isRestoring = checkout.isPending && checkout.variables === billingService.restore;
 
   function startCheckout(action: () => Promise<BillingOutcome>): void {
     if (!isSignedIn) openSignIn();
@@ -40,6 +42,7 @@ function OfferScreen(): ReactElement {
 
   const footer = (
     <>
+      {isRestoring && <Notice icon="refresh" message="Looking for your subscription…" />}
       <BillingNotice outcome={checkout.data} error={checkout.error} />
       {plan && (
         <CheckoutFooter
@@ -57,7 +60,7 @@ function OfferScreen(): ReactElement {
         <Text role="heading" variant="display">
           More reading,{' '}
           <Text variant="display" tone="accent">
-            no ads.
+            no&nbsp;ads.
           </Text>
         </Text>
       ) : (

@@ -103,6 +103,14 @@ export function VoiceCard({ voice, isLocked, preview, onDelete }: VoiceCardProps
               .join('\n')}
           </Text>
         </View>
+        {stored && !isUnfinished && (
+          <IconButton
+            icon="trash-outline"
+            color={colors.textSecondary}
+            label={`Delete ${voice.name}`}
+            onPress={onDelete}
+          />
+        )}
         {isLocked && <Icon name="lock-closed-outline" size={20} color={colors.textSecondary} />}
         {!isLocked && !stored && (
           <IconButton
@@ -115,17 +123,19 @@ export function VoiceCard({ voice, isLocked, preview, onDelete }: VoiceCardProps
         )}
       </View>
       {isUnfinished && download && <VoiceProgress name={voice.name} download={download} />}
-      {stored && (
+      {isUnfinished && (
         <View style={styles.actions}>
-          {isUnfinished ? (
-            <UnfinishedActions voice={voice} />
-          ) : (
-            <VoiceButton voice={voice} label="Delete" onPress={onDelete} />
-          )}
-          {isUsable && !isChosen && (
-            <VoiceButton isMain voice={voice} label="Use" onPress={() => selectVoice(speechVoice)} />
-          )}
+          <UnfinishedActions voice={voice} />
         </View>
+      )}
+      {isUsable && !isChosen && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="headset-outline"
+          label={`Listen with ${voice.name}`}
+          onPress={() => selectVoice(speechVoice)}
+        />
       )}
     </Card>
   );
