@@ -20,7 +20,7 @@ var (
 	publicOperations = []string{
 		"GET /healthz", "GET /readyz",
 		"GET /ads/banner", "GET /ads/{creativeId}/image",
-		"GET /billing/stores", "POST /billing/apple/notifications", "GET /voices",
+		"GET /billing/stores", "POST /billing/apple/notifications", "GET /voices", "GET /voices/{voiceId}/sample",
 		"POST /auth/guest", "POST /auth/login", "POST /auth/register", "POST /auth/reset-code", "POST /auth/reset-password",
 	}
 	accountOnlyPaths = regexp.MustCompile(`^/(account|sync|files)\b`)

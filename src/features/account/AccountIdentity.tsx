@@ -47,7 +47,7 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
             detail={tierName}
           />
         </View>
-        <Button label="Sign in" isCompact onPress={openSignIn} />
+        <Button label="Sign in" isCompact style={styles.action} onPress={openSignIn} />
       </View>
     );
   }
@@ -78,6 +78,7 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
         label={isPremium ? 'Your plan' : 'Upgrade'}
         variant="secondary"
         isCompact
+        style={styles.action}
         onPress={() => navigation.navigate('Premium')}
       />
     </View>
@@ -85,16 +86,16 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // The button moves to its own line when the email needs the width.
+  // When the email needs the width, the button fills a line of its own; otherwise the identity takes the spare width.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.md,
   },
-  identity: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  action: { flexGrow: 1 },
+  identity: { flexGrow: 1000, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   avatar: {
     width: 44,
     height: 44,
