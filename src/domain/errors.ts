@@ -3,7 +3,7 @@ export class UserError extends Error {}
 
 /** How iOS, Android, SQLite and browsers report a full disk. None of the native modules gives it a code. */
 const DISK_FULL_PATTERN =
-  /ENOSPC|no space left|(?:not|n[’']t) enough (?:free )?space|out of space|disk is full|SQLITE_FULL|quota/i;
+  /ENOSPC|no space left|(?:not|n[’']t) enough (?:free )?space|out of space|disk is full|SQLITE_FULL|NSCocoaErrorDomain Code=640|quota/i;
 
 export function isDiskFullError(error: unknown): boolean {
   return DISK_FULL_PATTERN.test(String(error));

@@ -8,7 +8,7 @@ export const systemPicker: PickerService = {
       type: 'application/pdf',
       multiple: true,
       base64: false,
-      // Android's content URIs are readable in place. On iOS only the cached copy is inside the app's readable paths.
+      // Android's content URIs are readable in place. iOS can remove its own copy before a long batch reaches it.
       copyToCacheDirectory: Platform.OS === 'ios',
     });
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));

@@ -20,7 +20,7 @@ export interface AddedPdf {
 }
 
 /** One at a time, so that the same file added twice at once makes one entry. */
-const runExclusively = pLimit(1);
+export const runInAddQueue = pLimit(1);
 
 function checkFileSize(fileSize: number | null): number {
   if (fileSize === null) throw new UserError(FILE_UNAVAILABLE_MESSAGE);
@@ -76,7 +76,7 @@ async function copyAndRegisterPdf(file: ExternalFile, temporaryPath: string, isI
 
 /** Copies a PDF into app storage. Known bytes give the existing document, and restore its file if that is missing. */
 export function addPdf(file: ExternalFile, { isInLibrary }: { isInLibrary: boolean }): Promise<AddedPdf> {
-  return runExclusively(async () => {
+  return runInAddQueue(async () => {
     const temporaryPath = `${TEMPORARY_DIRECTORY}/${createId()}.pdf`;
     try {
       return await copyAndRegisterPdf(file, temporaryPath, isInLibrary);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addSampleArticle } from '../../dev/sampleLibrary';
 import { installTestServices, restartStores } from '../../test/testServices';
 import { createPageAnchor } from '../domain/readingText/anchors';
@@ -30,4 +31,11 @@ it('finishes an interrupted deletion at the next start', async () => {
   await finishInterruptedDeletions();
   expect(await files.listNames('documents')).toEqual([]);
   expect(bookmarks.getAll()).toEqual([]);
+});
+
+it('deletes a document while the disk is full', async () => {
+  const documentId = await addBookmarkedArticle('Deleted');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
+  await deleteDocument(documentId);
+  expect([documents.getAll(), await files.listNames('documents')]).toEqual([[], []]);
 });

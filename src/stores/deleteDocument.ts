@@ -1,3 +1,4 @@
+import { isDiskFullError } from '../domain/errors';
 import { getServices } from '../services/Services';
 import { bookmarks, highlights } from './annotations';
 import { clearChat } from './chat';
@@ -21,7 +22,12 @@ export async function removeDocumentData(documentId: string): Promise<void> {
 }
 
 export async function deleteDocument(documentId: string): Promise<void> {
-  await documents.remove(documentId);
+  await documents.remove(documentId).catch(async (error: unknown) => {
+    if (!isDiskFullError(error)) throw error;
+    // Deleting is how the user frees space, so the files make room for the record.
+    await getServices().files.removePath(getDocumentPaths(documentId).directory);
+    await documents.remove(documentId);
+  });
   await removeDocumentData(documentId);
 }
 

@@ -36,6 +36,53 @@ it('undoes a write that cannot be stored', async () => {
   expect(notes.getAll()).toEqual([TIDE_NOTE]);
 });
 
+it('returns to the stored row when two overlapping writes fail', async () => {
+  await notes.putRows([TIDE_NOTE]);
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('ENOSPC')).mockRejectedValueOnce(new Error('ENOSPC'));
+  await Promise.allSettled([
+    notes.putRows([{ id: '1', topic: 'birds' }]),
+    notes.putRows([{ id: '1', topic: 'boats' }]),
+  ]);
+  expect(notes.getAll()).toEqual([TIDE_NOTE]);
+});
+
+it('keeps a write that succeeds after an overlapping one failed', async () => {
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('ENOSPC'));
+  await Promise.allSettled([notes.putRows([{ id: '1', topic: 'birds' }]), notes.putRows([TIDE_NOTE])]);
+  await restartStores();
+  expect(notes.getAll()).toEqual([TIDE_NOTE]);
+});
+
+it('leaves no row when a failed write stays in the native cache, as on iOS', async () => {
+  const storeEntries = AsyncStorage.multiSet.getMockImplementation();
+  AsyncStorage.multiSet.mockImplementationOnce(async (entries) => {
+    await storeEntries(entries);
+    throw new Error('Failed to write manifest file.');
+  });
+  await notes.putRows([TIDE_NOTE]).catch(() => {});
+  await restartStores();
+  expect(notes.getAll()).toEqual([]);
+});
+
+it('opens the other rows when the platform cannot read one entry', async () => {
+  await notes.putRows([TIDE_NOTE, { id: '2', topic: 'birds' }]);
+  const readEntries = AsyncStorage.multiGet.getMockImplementation();
+  await AsyncStorage.multiGet.withImplementation(
+    (keys) => (keys.includes('note:2') ? Promise.reject(new Error('Row too big')) : readEntries(keys)),
+    restartStores,
+  );
+  expect(notes.getAll()).toEqual([TIDE_NOTE]);
+  expect(useToastStore.getState().toast.message).toMatch(/^1 saved item couldn’t be read/);
+});
+
+it('reads a large table in requests of at most 250 keys', async () => {
+  await notes.putRows(Array.from({ length: 600 }, (_, index) => ({ id: String(index), topic: 'tides' })));
+  AsyncStorage.multiGet.mockClear();
+  await restartStores();
+  expect(notes.getAll()).toHaveLength(600);
+  expect(Math.max(...AsyncStorage.multiGet.mock.calls.map(([keys]) => keys.length))).toBe(250);
+});
+
 it('refuses to store an invalid row', async () => {
   await expect(notes.putRows([{ id: '1', topic: 7 }])).rejects.toThrow();
   expect(await AsyncStorage.getItem('note:1')).toBeNull();

@@ -34,7 +34,10 @@ export interface Table<Row> extends TableReader<Row> {
   removeRows(ids: readonly string[]): Promise<void>;
 }
 
-/** Rows held in memory and stored under one AsyncStorage key each. A write costs the same at any table size. */
+/** An undefined row is a removal. */
+type Update<Row> = [id: string, row: Row | undefined];
+
+/** Rows held in memory and stored under one AsyncStorage key each. A write serialises only its own rows. */
 export function createTable<Row extends { id: string }>(
   name: string,
   schema: z.ZodType<Row>,
@@ -44,6 +47,8 @@ export function createTable<Row extends { id: string }>(
   const rows = new Map<string, Row>();
   const groups = new Map<string, Map<string, Row>>();
   const groupArrays = new Map<string, readonly Row[]>();
+  /** What storage is known to hold for each id with a write in flight. */
+  const confirmedRows = new Map<string, Row | undefined>();
   let allRows: readonly Row[] | null = null;
   let unreadPartitions: Partitions = new Map();
   let loadedSnapshot: Snapshot | null = null;
@@ -70,6 +75,7 @@ export function createTable<Row extends { id: string }>(
   function getRows(groupKey?: string): Map<string, Row> {
     if (loadedSnapshot !== getSnapshot()) {
       loadedSnapshot = getSnapshot();
+      confirmedRows.clear();
       for (const id of [...rows.keys()]) setRow(id, undefined);
       unreadPartitions = takePartitions(loadedSnapshot, name, getGroupKeyFromId ?? (() => ''));
     }
@@ -83,22 +89,51 @@ export function createTable<Row extends { id: string }>(
     return getRows(getGroupKeyFromId?.(id)).get(id);
   }
 
-  async function applyChanges(updates: [string, Row | undefined][], store: () => Promise<void>): Promise<void> {
+  async function storeChanges(updates: Update<Row>[]): Promise<void> {
+    const entries = updates.flatMap(([id, row]): [string, string][] =>
+      row ? [[`${name}:${id}`, JSON.stringify(row)]] : [],
+    );
+    const removedKeys = updates.flatMap(([id, row]) => (row ? [] : `${name}:${id}`));
+    await Promise.all([
+      entries.length > 0 && AsyncStorage.multiSet(entries),
+      removedKeys.length > 0 && AsyncStorage.multiRemove(removedKeys),
+    ]);
+  }
+
+  /** A row that was written again meanwhile is left to that write. */
+  function undoChanges(updates: Update<Row>[]): void {
+    const reversals = updates
+      .filter(([id, row]) => rows.get(id) === row && confirmedRows.has(id))
+      .map(([id]): Update<Row> => [id, confirmedRows.get(id)]);
+    for (const [id, row] of reversals) {
+      confirmedRows.delete(id);
+      setRow(id, row);
+    }
+    // iOS keeps a failed write in memory and stores it with the next one. This replaces it, even when it fails too.
+    storeChanges(reversals).catch(() => {});
+  }
+
+  async function applyChanges(updates: Update<Row>[]): Promise<void> {
     if (updates.length === 0) return;
     const ids = updates.map(([id]) => id);
-    const previousRows = ids.map(getStored);
-    for (const [id, row] of updates) setRow(id, row);
+    for (const [id, row] of updates) {
+      const previousRow = getStored(id);
+      if (!confirmedRows.has(id)) confirmedRows.set(id, previousRow);
+      setRow(id, row);
+    }
     // Storing starts before the listeners run, so that a write made by a listener is stored after this one.
-    const storing = store();
+    const storing = storeChanges(updates);
     changes.setState({ ids });
     try {
       await storing;
     } catch (error) {
-      updates.forEach(([id, row], index) => {
-        if (rows.get(id) === row) setRow(id, previousRows[index]);
-      });
+      undoChanges(updates);
       changes.setState({ ids });
       throw error;
+    }
+    for (const [id, row] of updates) {
+      if (rows.get(id) === row) confirmedRows.delete(id);
+      else confirmedRows.set(id, row);
     }
   }
 
@@ -132,17 +167,9 @@ export function createTable<Row extends { id: string }>(
 
     async putRows(newRows) {
       // Validating here keeps a row that the next start would set aside from ever being stored.
-      const validRows = newRows.map((row) => schema.parse(row));
-      await applyChanges(
-        validRows.map((row) => [row.id, row]),
-        () => AsyncStorage.multiSet(validRows.map((row) => [`${name}:${row.id}`, JSON.stringify(row)])),
-      );
+      await applyChanges(newRows.map((row) => [row.id, schema.parse(row)]));
     },
 
-    removeRows: (ids) =>
-      applyChanges(
-        ids.map((id) => [id, undefined]),
-        () => AsyncStorage.multiRemove(ids.map((id) => `${name}:${id}`)),
-      ),
+    removeRows: (ids) => applyChanges(ids.map((id) => [id, undefined])),
   };
 }

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
-import { formatCount } from '../../domain/formatting';
-import { reportError, showToast } from '../toasts';
-import { DAMAGED_TABLE_NAME, type Snapshot } from './snapshot';
+import { reportError } from '../toasts';
+import { DAMAGED_TABLE_NAME, reportDamagedEntries, type Snapshot } from './snapshot';
 
 async function setEntriesAside(entries: [string, string][]): Promise<void> {
   await AsyncStorage.multiSet(entries.map(([key, content]) => [`${DAMAGED_TABLE_NAME}:${key}`, content]));
-  showToast({ message: `${formatCount(entries.length, 'saved item')} couldn’t be read. Everything else is safe.` });
+  reportDamagedEntries(entries.length);
 }
 
 export type Partitions = Map<string, [key: string, content: string][]>;
