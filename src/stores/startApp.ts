@@ -4,6 +4,7 @@ import { startPurchaseCompletion } from './billing';
 import { finishInterruptedDeletions } from './deleteDocument';
 import { ensureDeviceId } from './device';
 import { startExtractionQueue } from './pdfExtraction/extractionQueue';
+import { recoverDocuments } from './recoverDocuments';
 import { startAllowanceUpdates } from './rewards';
 import { loadStorage } from './storage/snapshot';
 import { startSync } from './sync/startSync';
@@ -19,6 +20,7 @@ export async function loadApp(): Promise<void> {
 /** Starts the work that runs while the app is mounted, and returns the function that stops it. */
 export function startBackgroundWork(): () => void {
   finishInterruptedDeletions().catch(reportError);
+  recoverDocuments().catch(reportError);
   const stopFunctions: (() => void)[] = [
     startAllowanceUpdates(),
     startExtractionQueue(),

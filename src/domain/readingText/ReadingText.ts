@@ -20,6 +20,9 @@ const CACHED_FILE_COUNT = 16;
 
 export type TextFileReader = (name: string) => Promise<string>;
 
+/** Receives the failure to read or parse a file, and throws the error that the caller is to see. */
+export type DamageHandler = (cause: unknown) => never;
+
 export interface WordBox extends Box {
   wordIndex: number;
 }
@@ -35,14 +38,15 @@ export class ReadingText {
   private constructor(
     readonly manifest: TextManifest,
     private readonly readFile: TextFileReader,
+    private readonly handleDamage?: DamageHandler,
   ) {}
 
-  static async open(readFile: TextFileReader): Promise<ReadingText> {
-    const manifest = JSON.parse(await readFile(MANIFEST_FILE_NAME)) as TextManifest;
+  static async open(readFile: TextFileReader, handleDamage?: DamageHandler): Promise<ReadingText> {
+    const manifest = (await readFile(MANIFEST_FILE_NAME).then(JSON.parse).catch(handleDamage)) as TextManifest;
     if (manifest.formatVersion !== READING_TEXT_FORMAT_VERSION) {
       throw new Error(`reading text formatVersion ${manifest.formatVersion} is not ${READING_TEXT_FORMAT_VERSION}`);
     }
-    return new ReadingText(manifest, readFile);
+    return new ReadingText(manifest, readFile, handleDamage);
   }
 
   get hash(): string {
@@ -129,7 +133,7 @@ export class ReadingText {
   }
 
   private loadFile<Content>(name: string): Promise<Content> {
-    const content = this.cache.get(name) ?? this.readFile(name).then((text): unknown => JSON.parse(text));
+    const content = this.cache.get(name) ?? this.readFile(name).then(JSON.parse).catch(this.handleDamage);
     // A Map iterates in insertion order, so reinserting makes the first key the least recently used.
     this.cache.delete(name);
     this.cache.set(name, content);

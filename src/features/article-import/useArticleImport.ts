@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { refreshAllowances } from '../../stores/allowances';
 import { openLimitSheet } from '../../stores/limitSheet';
-import { showToast } from '../../stores/toasts';
+import { acknowledgeRights } from '../../stores/contentRights';
+import { reportError, showToast } from '../../stores/toasts';
 import { fetchArticle, findSavedArticleId, saveArticle, type ArticleDraft } from './articleImports';
 import { describeFetchFailure, describeSaveFailure, getErrorCode, type ImportFailure } from './importFailures';
 
@@ -36,6 +37,7 @@ export function useArticleImport(openDocument: (documentId: string) => void): Ar
 
   async function startFetch(link: string): Promise<void> {
     if (openIfSaved(link)) return;
+    acknowledgeRights().catch(reportError);
     attempt.current.abort();
     attempt.current = new AbortController();
     const { signal } = attempt.current;

@@ -5,7 +5,7 @@ import type { Services } from '../Services';
 import { systemPicker } from '../systemPicker';
 import { phoneAudio } from './audio';
 import { EngineWebView } from './EngineWebView';
-import { phoneFiles } from './files';
+import { phoneFiles, removePickerCopies } from './files';
 import { createPhoneIncomingShares } from './incomingShares';
 import { createDeviceSpeech } from './speech';
 import { NativePdfPage } from './NativePdfPage';
@@ -15,6 +15,7 @@ import { secureTokenStore } from './tokens';
 import { phoneUploader } from './uploads';
 
 export function createPhoneServices(apiUrl: string): Services {
+  removePickerCopies().catch(console.warn);
   return {
     ads: firstPartyAds,
     apiUrl,
