@@ -78,3 +78,10 @@ test('removes a corrupt PDF and nothing else', async ({ page }) => {
   await expect(getDocumentItem(page, 'Tide Tables')).toBeVisible();
   await expect(getDocumentItem(page, 'Damaged')).toHaveCount(0);
 });
+
+test('pans to a focused word low on the page in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const documentId = await openNewPdf(page, await createProsePdf());
+  await openReader(page, documentId, { firstWordIndex: 420, lastWordIndex: 420 });
+  await expect(getShownPage(page, 2).getByTestId('mark-focus')).toBeInViewport();
+});

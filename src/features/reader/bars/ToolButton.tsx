@@ -14,12 +14,12 @@ interface ToolButtonProps {
   onPress: () => void;
 }
 
-/** An icon over its label. The label does not scale, as in a tab bar, so that every tool stays in view. */
+/** An icon over its label. */
 export function ToolButton({ label, accessibilityLabel = label, icon, color, onPress }: ToolButtonProps): ReactElement {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </Touchable>
@@ -29,7 +29,7 @@ export function ToolButton({ label, accessibilityLabel = label, icon, color, onP
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
+    paddingHorizontal: 2,
     minWidth: TOUCH_TARGET,
     minHeight: 56,
     alignItems: 'center',

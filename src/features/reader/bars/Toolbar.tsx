@@ -77,26 +77,34 @@ export function Toolbar(): ReactElement {
   const isCompanionAvailable = useIsCompanionAvailable();
   return (
     <View role="toolbar" aria-label="Reading tools" style={styles.toolbar}>
-      <BookmarkButton />
-      <HighlightButton />
-      <ListenButton />
-      <ToolButton label="Speed" icon="flash-outline" color={colors.text} onPress={() => speedReadFrom(reader)} />
-      {isCompanionAvailable && (
+      <View style={styles.group}>
+        <BookmarkButton />
+        <HighlightButton />
+        <ListenButton />
+      </View>
+      <View style={styles.group}>
+        <ToolButton label="Speed" icon="flash-outline" color={colors.text} onPress={() => speedReadFrom(reader)} />
+        {isCompanionAvailable && (
+          <ToolButton
+            label="Ask AI"
+            icon="sparkles-outline"
+            color={colors.text}
+            onPress={() => reader.requireText() && openCompanion(reader.documentId)}
+          />
+        )}
         <ToolButton
-          label="Ask AI"
-          icon="sparkles-outline"
+          label="Outline"
+          icon="list-outline"
           color={colors.text}
-          onPress={() => reader.requireText() && openCompanion(reader.documentId)}
+          onPress={() => reader.openSheet({ name: 'outline' })}
         />
-      )}
-      <ToolButton
-        label="Outline"
-        icon="list-outline"
-        color={colors.text}
-        onPress={() => reader.openSheet({ name: 'outline' })}
-      />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ toolbar: { flexDirection: 'row', paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  // With large text the second three tools wrap under the first.
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACING.xs },
+  group: { flexGrow: 1, flexDirection: 'row' },
+});

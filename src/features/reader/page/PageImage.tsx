@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { PageSize } from '../../../domain/pdfInfo';
 import { getServices } from '../../../services/Services';
-import { useSetting } from '../../../stores/settings';
 import { FIXED_COLORS } from '../../../theme/palettes';
-import { PAGE_TINTS } from '../../../theme/readerColors';
-import { useTheme } from '../../../theme/theme';
+import { usePageTint } from './usePageTint';
 
 interface PageImageProps {
   /** Null while the pager has not settled near this page. */
@@ -22,8 +20,7 @@ interface PageImageProps {
 export const PageImage = memo(function PageImage(props: PageImageProps): ReactElement {
   const { uri, page, size, resolution, onError } = props;
   const { PdfPageView } = getServices();
-  const themeName = useTheme().name;
-  const tint = PAGE_TINTS[useSetting('truePageColors') ? 'light' : themeName];
+  const tint = usePageTint();
   const [isLoaded, setIsLoaded] = useState(false);
   const markLoaded = useCallback(() => setIsLoaded(true), []);
   const drawnSize = { width: size.width * resolution, height: size.height * resolution };

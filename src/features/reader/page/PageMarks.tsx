@@ -7,6 +7,7 @@ import { getMarkColor } from '../../../theme/readerColors';
 import { useTheme } from '../../../theme/theme';
 import { NoteBadge } from '../selection/NoteBadge';
 import { useLiveMarks, useStaticMarks } from '../useMarks';
+import { usePageTint } from './usePageTint';
 
 /** Fractions of the page's width. */
 const NOTE_BADGE_GAP = 0.01;
@@ -40,6 +41,7 @@ export const LiveMarks = memo(function LiveMarks({ pageWords }: { pageWords: Pag
 /** Highlights and search hits. Each colour is one path, so their number adds no views. */
 export const StaticMarks = memo(function StaticMarks({ pageWords }: { pageWords: PageWords }): ReactElement | null {
   const theme = useTheme();
+  const mixBlendMode = usePageTint().markBlendMode;
   const { highlightMarks, hitMarks } = useStaticMarks(pageWords.range);
   const paths = new Map<MarkKind, string>();
   for (const mark of [...highlightMarks, ...hitMarks]) {
@@ -48,7 +50,7 @@ export const StaticMarks = memo(function StaticMarks({ pageWords }: { pageWords:
   if (paths.size === 0) return null;
 
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, { mixBlendMode }]}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         {[...paths].map(
           ([kind, path]) =>

@@ -84,5 +84,10 @@ export const PageSlot = memo(function PageSlot(props: PageSlotProps): ReactEleme
 
 const useStyles = createThemedStyles(({ colors }) => ({
   slot: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  page: { position: 'absolute', transformOrigin: 'top left', boxShadow: `0 0 3px 1px ${colors.border}` },
+  page: {
+    position: 'absolute',
+    transformOrigin: 'top left',
+    isolation: 'isolate',
+    boxShadow: `0 0 3px 1px ${colors.border}`,
+  },
 }));

@@ -13,6 +13,8 @@ export interface PageZoom {
   y: SharedValue<number>;
   scale: SharedValue<number>;
   getTransform(): PageTransform;
+  /** The transform at which a running animation ends, or else the current one. */
+  getTargetTransform(): PageTransform;
   setTransform(transform: PageTransform): void;
   animateTo(transform: PageTransform): void;
 }
@@ -22,6 +24,7 @@ export function usePageZoom(layout: PageLayout, isCurrent: boolean): PageZoom {
   const x = useSharedValue(layout.initial.x);
   const y = useSharedValue(layout.initial.y);
   const scale = useSharedValue(layout.initial.scale);
+  const animation = useRef({ target: layout.initial, endTime: 0 });
   const zoom = useMemo<PageZoom>(
     () => ({
       x,
@@ -31,6 +34,10 @@ export function usePageZoom(layout: PageLayout, isCurrent: boolean): PageZoom {
         'worklet';
         return { x: x.get(), y: y.get(), scale: scale.get() };
       },
+      getTargetTransform: () =>
+        performance.now() < animation.current.endTime
+          ? animation.current.target
+          : { x: x.get(), y: y.get(), scale: scale.get() },
       setTransform: (transform) => {
         'worklet';
         x.set(transform.x);
@@ -38,6 +45,7 @@ export function usePageZoom(layout: PageLayout, isCurrent: boolean): PageZoom {
         scale.set(transform.scale);
       },
       animateTo: (transform) => {
+        animation.current = { target: transform, endTime: performance.now() + PAGE_ANIMATION.duration };
         x.set(withTiming(transform.x, PAGE_ANIMATION));
         y.set(withTiming(transform.y, PAGE_ANIMATION));
         scale.set(withTiming(transform.scale, PAGE_ANIMATION));
@@ -52,9 +60,10 @@ export function usePageZoom(layout: PageLayout, isCurrent: boolean): PageZoom {
     previousLayout.current = layout;
     if (previous === layout) return;
     if (previous.size.width !== layout.size.width || previous.size.height !== layout.size.height) {
+      animation.current = { target: layout.initial, endTime: 0 };
       return zoom.setTransform(layout.initial);
     }
-    const current = zoom.getTransform();
+    const current = zoom.getTargetTransform();
     const isZoomed = Math.abs(current.scale - previous.initial.scale) > SCALE_TOLERANCE;
     const isOnlyFrameChanged = previous.frame !== layout.frame;
     const isPanned = Math.abs(current.y - previous.initial.y) > 1;

@@ -47,7 +47,7 @@ export function ContentsList(): ReactElement {
   return (
     <SheetList
       data={entries}
-      initialScrollIndex={currentIndex > LEADING_ENTRY_COUNT ? currentIndex - LEADING_ENTRY_COUNT : undefined}
+      startIndex={currentIndex - LEADING_ENTRY_COUNT}
       renderItem={({ item, index }) => <ContentsRow entry={item} isCurrent={index === currentIndex} />}
       emptyState={
         <StateView

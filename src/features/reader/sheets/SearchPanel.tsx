@@ -104,7 +104,7 @@ function SearchResults(): ReactElement {
       )}
       <SheetList
         data={hits}
-        initialScrollIndex={hitIndex ?? undefined}
+        startIndex={hitIndex ?? 0}
         renderItem={({ item, index }) => <HitRow hit={item} index={index} />}
         emptyState={<NoHitsState {...state} />}
       />

@@ -51,7 +51,7 @@ const WordSpan = memo(function WordSpan({ word, wordKind, spaceKind, onTouch }: 
       <Text
         {...touchProps}
         testID={wordKind && `mark-${wordKind}`}
-        style={wordKind && { backgroundColor: getMarkColor(theme, wordKind) }}
+        style={wordKind && { color: theme.colors.text, backgroundColor: getMarkColor(theme, wordKind) }}
       >
         {isUniform ? word.text + word.space : word.text}
       </Text>

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { StateView } from '../../../components/StateView';
@@ -13,7 +13,7 @@ import { SelectionToolbar, type ToolbarAnchor } from '../selection/SelectionTool
 import { TextStatus } from '../sheets/TextStatus';
 import { TextBlock } from './TextBlock';
 import { useTextRows, type TextRows } from './useTextRows';
-import { useTextScroll } from './useTextScroll';
+import { useTextScroller } from './useTextScroller';
 import { useTextSelection } from './useTextSelection';
 
 /** More chunks are loaded when either end of the rows is within this many screens. */
@@ -37,17 +37,21 @@ function TextSelectionToolbar(props: { anchor: ToolbarAnchor | null; frame: Fram
 }
 
 function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomInset }: TextListProps): ReactElement {
-  const list = useRef<FlashListRef<TextRow>>(null);
   const fontFamily = useSetting('fontFamily');
   const fontSize = useSetting('fontSize');
   const typeface = useMemo(() => ({ fontFamily, fontSize }), [fontFamily, fontSize]);
-  const [initialIndex] = useState(() => findRowIndex(rows, startWordIndex));
+  // The list loads from the start row, and gets the earlier rows afterwards. With `initialScrollIndex`, FlashList can
+  // leave the row before the start row overlapping it.
+  const [isLoaded, setIsLoaded] = useState(false);
+  const data = useMemo(
+    () => (isLoaded ? rows : rows.slice(findRowIndex(rows, startWordIndex))),
+    [isLoaded, rows, startWordIndex],
+  );
   const lineHeight = fontSize * READING_LINE_HEIGHT;
   const { anchor, onPress, onLongPress, releaseAnchor } = useTextSelection(lineHeight);
-  const scroll = useTextScroll({
-    list,
+  const { scroller, isPositioned } = useTextScroller({
     text,
-    rows,
+    isLoaded,
     hasEnd: source.hasEnd,
     frame,
     lineHeight,
@@ -61,22 +65,21 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
   );
 
   return (
-    <View style={[styles.fill, !scroll.isPositioned && initialIndex > 0 && styles.hidden]}>
+    <View style={[styles.fill, !isPositioned && startWordIndex > 0 && styles.hidden]}>
       <FlashList
-        ref={list}
+        ref={(list) => scroller.attachList(list)}
         testID="text-view"
         tabIndex={0}
-        data={rows}
+        data={data}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowKind}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        onLoad={scroll.onLoad}
+        onLoad={() => setIsLoaded(true)}
         onScroll={(event) => {
           releaseAnchor();
-          scroll.onScroll(event);
+          scroller.handleScroll(event.nativeEvent);
         }}
-        onStartReached={scroll.isPositioned ? source.loadPrevious : undefined}
+        onStartReached={isPositioned ? () => void scroller.waitUntilIdle().then(source.loadPrevious) : undefined}
         onStartReachedThreshold={LOAD_AHEAD_SCREENS}
         onEndReached={source.loadNext}
         onEndReachedThreshold={LOAD_AHEAD_SCREENS}
