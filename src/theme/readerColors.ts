@@ -6,6 +6,8 @@ import type { Theme } from './theme';
 export interface PageTint {
   backdrop: string;
   blendMode: 'normal' | 'multiply' | 'difference';
+  /** Keeps the ink under a highlight at its full strength. */
+  markBlendMode: 'normal' | 'multiply';
   /** What white paper becomes. */
   paper: string;
   /** Text that is legible on `paper`. */
@@ -13,9 +15,15 @@ export interface PageTint {
 }
 
 export const PAGE_TINTS: Record<ThemeName, PageTint> = {
-  light: { backdrop: FIXED_COLORS.white, blendMode: 'normal', paper: FIXED_COLORS.white, ink: '#475569' },
-  sepia: { backdrop: '#FBF3DF', blendMode: 'multiply', paper: '#FBF3DF', ink: '#6B5A45' },
-  dark: { backdrop: '#E9E9E7', blendMode: 'difference', paper: '#161618', ink: '#94A3B8' },
+  light: {
+    backdrop: FIXED_COLORS.white,
+    blendMode: 'normal',
+    markBlendMode: 'multiply',
+    paper: FIXED_COLORS.white,
+    ink: '#475569',
+  },
+  sepia: { backdrop: '#FBF3DF', blendMode: 'multiply', markBlendMode: 'multiply', paper: '#FBF3DF', ink: '#6B5A45' },
+  dark: { backdrop: '#E9E9E7', blendMode: 'difference', markBlendMode: 'normal', paper: '#161618', ink: '#94A3B8' },
 };
 
 const SEARCH_HIT_COLOR = '#FF9100';
