@@ -6,7 +6,7 @@ import { installClock } from '../support/clock';
 
 const PARAGRAPH = 'The boat left the harbour before dawn. '.repeat(200);
 
-test('2: a sixth speed book opens the Limit sheet and is not converted', async ({ page }) => {
+test('acceptance 2: a sixth speed book opens the Limit sheet and is not converted', async ({ page }) => {
   await openApp(page);
   for (let index = 1; index <= 5; index += 1)
     await addArticle(page, `Book ${index}`, ['Text.'], { speedEnabled: true });
@@ -25,7 +25,7 @@ test('2: a sixth speed book opens the Limit sheet and is not converted', async (
   });
 });
 
-test('3: speed reading pauses at 5:00 and the Limit sheet shows', async ({ page }) => {
+test('acceptance 3: speed reading pauses at 5:00 and the Limit sheet shows', async ({ page }) => {
   await installClock(page, '2026-03-10T12:00Z');
   await openApp(page);
   await page.evaluate(() => pagelark.allowances.setUsedSeconds('speedSeconds', 295));
@@ -50,7 +50,7 @@ test('3: speed reading pauses at 5:00 and the Limit sheet shows', async ({ page 
   });
 });
 
-test('11: two days of reading make a streak of 2, and a missed day resets it', async ({ page }) => {
+test('acceptance 11: two days of reading make a streak of 2, and a missed day resets it', async ({ page }) => {
   await installClock(page, '2026-03-10T12:00Z');
   await openApp(page);
   const documentId = await addPdf(page, 'Tides.pdf', (await createProsePdf({ pageCount: 12 })).bytes);

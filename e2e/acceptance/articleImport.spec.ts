@@ -9,7 +9,7 @@ import {
 } from '../article-import/support';
 import { expect, getButton, openApp } from '../support/app';
 
-test('4: Import is disabled while either box is unticked', async ({ page }) => {
+test('acceptance 4: Import is disabled while either box is unticked', async ({ page }) => {
   await openApp(page);
   await openImportScreen(page);
   await getLinkField(page).fill('example.org/lighthouse-lenses');
@@ -22,7 +22,7 @@ test('4: Import is disabled while either box is unticked', async ({ page }) => {
   await expect(getButton(page, 'Import')).toBeDisabled();
 });
 
-test('5: a URL that returns 403 is refused and uses no import', async ({ page, site }) => {
+test('acceptance 5: a URL that returns 403 is refused and uses no import', async ({ page, site }) => {
   await openApp(page);
   await openImportScreen(page);
   await submitLink(page, `${site.url}/forbidden`);

@@ -3,7 +3,9 @@ import { askQuestion, getChat, getQuestionInput, openChat, openKeeperPdf, watchA
 
 test.beforeEach(({ page }) => openKeeperPdf(page));
 
-test('6: with no AI messages left, a finished ad grants three and a closed ad grants none', async ({ page }) => {
+test('acceptance 6: with no AI messages left, a finished ad grants three and a closed ad grants none', async ({
+  page,
+}) => {
   await openChat(page);
   await askQuestion(page, 'What does the lamp burn?');
   await expect(getButton(page, /^0 left today/)).toBeVisible();
@@ -23,7 +25,7 @@ test('6: with no AI messages left, a finished ad grants three and a closed ad gr
   await expect(getChat(page).getByText('2 left today')).toBeVisible();
 });
 
-test('7: Ask AI shows the disclosure first, and Cancel sends nothing', async ({ page }) => {
+test('acceptance 7: Ask AI shows the disclosure first, and Cancel sends nothing', async ({ page }) => {
   const requestedUrls: string[] = [];
   page.on(
     'request',
@@ -39,7 +41,10 @@ test('7: Ask AI shows the disclosure first, and Cancel sends nothing', async ({ 
   expect(requestedUrls.filter((url) => url.endsWith('/ai'))).toEqual([]);
 });
 
-test('8: offline, a question shows "AI needs a connection" and the counter is unchanged', async ({ page, context }) => {
+test('acceptance 8: offline, a question shows "AI needs a connection" and the counter is unchanged', async ({
+  page,
+  context,
+}) => {
   await openChat(page);
   await context.setOffline(true);
   await askQuestion(page, 'What does the lamp burn?');

@@ -3,7 +3,10 @@ import { subscribeToPremium } from '../premium/support';
 import { addArticle, expect, getButton, getDocumentItem, openApp, openTab } from '../support/app';
 import { downloadVoice, test } from '../voices/support';
 
-test('12: a Premium user sees no ads on Library or Stats, and can download a voice', async ({ page, voiceApiUrl }) => {
+test('acceptance 12: a Premium user sees no ads on Library or Stats, and can download a voice', async ({
+  page,
+  voiceApiUrl,
+}) => {
   const ad = page.getByRole('group', { name: 'Ad', exact: true });
   await openApp(page, { apiUrl: voiceApiUrl });
   await addArticle(page, 'Tides', ['Estuaries fill twice a day.']);

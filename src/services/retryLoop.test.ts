@@ -66,6 +66,13 @@ it('shortens a backoff for runNow and not for requestRun', async () => {
   expect(runTimes).toEqual([0, 500]);
 });
 
+it('needs no timer for runNow, as in the Android background', async () => {
+  const { runTimes, runNow } = startLoop(async () => {});
+  await jest.advanceTimersByTimeAsync(100);
+  runNow();
+  expect(runTimes).toEqual([0, 100]);
+});
+
 it('stops when its signal aborts', async () => {
   const { runTimes, runNow } = startLoop(failTask);
   await jest.advanceTimersByTimeAsync(100);

@@ -58,6 +58,11 @@ export function startRetryLoop(task: () => Promise<void>, options: RetryLoopOpti
     requestRun(delayMs) {
       if (isRunning || failureCount === 0) scheduleRun(delayMs);
     },
-    runNow: () => scheduleRun(0),
+    runNow() {
+      if (isRunning || signal.aborted) return scheduleRun(0);
+      // No timer fires while Android has the app in the background, not even one of 0 ms.
+      clearTimeout(timer);
+      void runTask();
+    },
   };
 }

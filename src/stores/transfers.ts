@@ -46,7 +46,9 @@ export async function downloadFile({ path, sizeBytes, requestPart, signal, onPro
       break;
     }
     if (part.length !== end - offset) {
-      throw new Error(`the range ${offset}..${end} of ${path} has ${part.length} bytes`);
+      const error = new Error(`the range ${offset}..${end} of ${path} has ${part.length} bytes`);
+      // On Android, a connection that ends in mid-body resolves with the bytes received so far.
+      throw part.length < end - offset ? new NetworkError(false, error) : error;
     }
     await files.appendBytes(path, part);
     offset = end;

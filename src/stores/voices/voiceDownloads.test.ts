@@ -91,6 +91,14 @@ it('says that the connection was lost', async () => {
   expect(useVoiceDownloads.getState().clara.message).toContain('No connection');
 });
 
+it('says that storage is full, and finishes on a retry', async () => {
+  jest.spyOn(files, 'appendBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+  await downloadVoice(clara);
+  expect(useVoiceDownloads.getState().clara.message).toContain('out of storage');
+  await downloadVoice(clara);
+  expect(isReady(clara)).toBe(true);
+});
+
 it('says that Premium has ended', async () => {
   interruptSecondRequest(() => Response.json({ code: 'premium_required', message: '' }, { status: 403 }));
   await downloadVoice(clara);
