@@ -6,6 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { phoneFiles } from '../src/services/phone/files';
 import { queryClient } from '../src/stores/queryClient';
 import { createPlainPdf } from './pdf';
 
@@ -60,6 +61,7 @@ async function addPdfAfterOnboarding() {
 beforeEach(async () => {
   queryClient.clear();
   await AsyncStorage.clear();
+  await phoneFiles.removePath('documents');
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
   new File(Paths.cache, 'engine.html').write(readFileSync(`${__dirname}/../engines/pdf-text/build/engine.html`));
   BlobUtil.fs.hash.mockImplementation(async (path) =>
