@@ -11,7 +11,7 @@ import { createSourceBlock } from './sourceBlock';
 import { Vocabulary } from './vocabulary';
 
 /** A page waits for this many more, so that later spellings can decide its hyphens. It bounds memory. */
-const LOOKAHEAD_PAGE_COUNT = 60;
+const LOOKAHEAD_PAGE_COUNT = 30;
 /** Running text is compared with this many pages on each side; a chapter's header lasts at least as long. */
 const NEIGHBOR_PAGE_COUNT = 6;
 

@@ -15,6 +15,9 @@ import type { Block, Line, Page } from './types';
 /** Turned text shorter than this is a margin stamp, a watermark or an axis label. */
 const MIN_TURNED_BODY_LENGTH = 200;
 
+/** Finding tables compares short lines with prose lines. No page of text has this many pairs; a large map can. */
+const MAX_LINE_PAIR_COUNT = 1_000_000;
+
 /** Groups, classifies and orders the lines of a page. Every line ends up in exactly one block. */
 export function analyzePage(page: Page, runningLines: Set<Line>, bodyStyle: BodyStyle): Block[] {
   const { blocks, tables } = findBlocks(page, runningLines, bodyStyle);
@@ -41,7 +44,8 @@ function findBlocks(page: Page, runningLines: Set<Line>, bodyStyle: BodyStyle): 
   let lines = page.lines.filter((line) => !runningLines.has(line));
   let stacks = findStacks(lines);
   const proseLines = findProseLines(stacks);
-  const tables = findTables(lines, proseLines, page.graphics);
+  const isMap = proseLines.size * (lines.length - proseLines.size) > MAX_LINE_PAIR_COUNT;
+  const tables = isMap ? [] : findTables(lines, proseLines, page.graphics);
   if (tables.length > 0) {
     const cells = new Set(tables.flat().flatMap((row) => row.lines));
     lines = lines.filter((line) => !cells.has(line));
@@ -54,7 +58,7 @@ function findBlocks(page: Page, runningLines: Set<Line>, bodyStyle: BodyStyle): 
   const bodySize = findLocalBodySize(blocks, bodyStyle.fontSize);
   markCaptions(blocks, bodySize);
   markFootnotes([...blocks, ...tables.flat()], page, bodySize);
-  const grouped = groupFigureLabels(blocks, page, proseLines, bodySize);
+  const grouped = isMap ? blocks : groupFigureLabels(blocks, page, proseLines, bodySize);
   markOrnaments(grouped);
   // In a timetable or a price list, the tables are what there is to read.
   const isTablePage = bodyStyle.isTabular && lines.length < page.lines.length / 2;

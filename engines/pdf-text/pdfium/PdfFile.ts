@@ -3,6 +3,8 @@ import type { Pdfium } from './loadPdfium';
 
 /** PDFium keeps every object and stream that it has parsed, so a document is reopened after reading this much. */
 const MAX_CACHED_BYTES = 24 * 1024 * 1024;
+/** Parsed dictionaries take many times their size in the file, so it is also reopened after this many pages. */
+const MAX_USE_COUNT = 500;
 const PASSWORD_ERROR_CODE = 4;
 const FILE_ACCESS_STRUCT_BYTES = 12;
 
@@ -40,6 +42,7 @@ export interface OpenDocument {
 export class PdfFile {
   private opened: (OpenDocument & { accessAddress: number; callback: number }) | null = null;
   private cachedBytes = 0;
+  private useCount = 0;
 
   constructor(
     private readonly provider: PdfiumProvider,
@@ -51,7 +54,7 @@ export class PdfFile {
     const pdfium = await this.provider.getInstance();
     if (this.opened?.pdfium !== pdfium) this.opened = null;
     try {
-      if (this.cachedBytes > MAX_CACHED_BYTES) this.close();
+      if (this.cachedBytes > MAX_CACHED_BYTES || ++this.useCount % MAX_USE_COUNT === 0) this.close();
       return readValue(this.opened ?? this.open(pdfium));
     } catch (error) {
       if (!(error instanceof PdfOpenError)) {

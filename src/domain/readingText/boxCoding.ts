@@ -1,16 +1,15 @@
-import { BOX_SCALE, type Box, type ChunkBoxes } from './format';
+import { BOX_SCALE, type Box } from './format';
 
 const VALUES_PER_BOX = 5;
 
-const scaleCoordinate = (fraction: number): number =>
-  Math.min(BOX_SCALE, Math.max(0, Math.round(fraction * BOX_SCALE)));
+/** `| 0` keeps the arrays in V8's small integers, which serialise several times faster than doubles. */
+const scaleCoordinate = (fraction: number): number => (Math.min(1, Math.max(0, fraction)) * BOX_SCALE + 0.5) | 0;
 
 /**
  * Collects the boxes of a chunk. A box is five integers: its width, and the steps of its word index, left edge, top and
  * bottom from the box before it on its page. Along a line most steps are a digit or two, which halves the file.
  */
 export class BoxEncoder {
-  readonly boxes: ChunkBoxes = {};
   private readonly lastBoxes = new Map<number, LastBox>();
   private last: LastBox | undefined;
 
@@ -27,10 +26,15 @@ export class BoxEncoder {
     last.bottom = bottom;
   }
 
+  /** The JSON of a `ChunkBoxes`. An object with integer keys would put JSON.stringify on its slow path. */
+  serializeBoxes(): string {
+    return `{${[...this.lastBoxes.values()].map(({ page, values }) => `"${page}":${JSON.stringify(values)}`).join()}}`;
+  }
+
   private selectPage(page: number): LastBox {
     this.last = this.lastBoxes.get(page) ?? {
       page,
-      values: (this.boxes[page] = []),
+      values: [],
       wordIndex: 0,
       top: 0,
       right: 0,

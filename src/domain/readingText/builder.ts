@@ -164,7 +164,7 @@ export class ReadingTextBuilder {
     this.hasher.update(utf8ToBytes(chunk.text));
     this.emitFile({ name: getChunkFileName(chunkIndex), content: JSON.stringify(chunk) });
     if (this.pageCount > 0)
-      this.emitFile({ name: getBoxesFileName(chunkIndex), content: JSON.stringify(this.boxEncoder.boxes) });
+      this.emitFile({ name: getBoxesFileName(chunkIndex), content: this.boxEncoder.serializeBoxes() });
     this.chunk = createChunk(chunk.firstWordIndex + chunk.wordStarts.length, chunk.firstOffset + chunk.text.length);
     this.boxEncoder = new BoxEncoder();
   }
