@@ -237,3 +237,14 @@ it('says that storage is full when the text cannot be written', async () => {
   expect(await waitForOutcome(await addGeneratedPdf(createPlainPdf()))).toBe('failed');
   expect(useToastStore.getState().toast.message).toMatch(/out of storage/);
 });
+
+it('extracts a damaged text again', async () => {
+  const documentId = await addGeneratedPdf(createPlainPdf(THREE_PAGES));
+  await waitForOutcome(documentId);
+  await files.writeFile(`${getDocumentPaths(documentId).textDirectory}/0.json`, '{"text":');
+
+  await expect(readFlow(documentId)).rejects.toThrow('we’re preparing it again');
+
+  await waitUntil(async () => expect(await readFlow(documentId)).toEqual(THREE_PAGES));
+  expect(await waitForOutcome(documentId)).toBe('ready');
+});
