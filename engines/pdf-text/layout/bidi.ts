@@ -29,7 +29,7 @@ const getCentre = ({ left, right }: Cluster): number => (left + right) / 2;
  * drawn and on the ratio of its scripts, so it is undone here, and `orderLogically` redoes it for each finished line.
  */
 export function sortVisually(characters: Characters): Characters {
-  const { count, codePoints, lefts, rights, baselines, spaces, spaceCentres, styles } = characters;
+  const { count, codePoints, lefts, rights, baselines, spaces, styles } = characters;
   const sorted = allocateCharacters(count);
   const appendCharacter = (index: number, left: number, right: number, baseline: number, space: number): void => {
     sorted.styles[sorted.count] = styles[index]!;

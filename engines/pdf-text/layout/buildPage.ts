@@ -6,13 +6,13 @@ import { attachDropCaps } from './dropCaps';
 import { correctFontSizes } from './fontSizes';
 import { findFragments, getLength } from './fragments';
 import type { Fragment } from './fragments';
-import { turnRectangle, turnSize } from './geometry';
+import { isRule, turnRectangle, turnSize } from './geometry';
 import { joinFragments } from './joinFragments';
 import { findLineNumbers } from './lineNumbers';
 import { LineTextWriter } from './lineText';
 import { findRubyLines } from './ruby';
 import { dropFalseSpaces } from './spaces';
-import type { Line, Page, PageContent, Rectangle } from './types';
+import type { Graphic, Line, Page, PageContent, Rectangle, Size } from './types';
 import { turnVerticalText } from './verticalText';
 
 const DIAGONAL_GROUP = 4;
@@ -46,38 +46,48 @@ export function buildPage(content: PageContent, pageNumber: number): Page {
     hasRightToLeftText: rightToLeftCount > 0,
     isRightToLeftPage,
   };
-  const composeLines = (rows: Fragment[][]): Line[] =>
-    rows.map((row) => composeLine(row, context)).filter((line) => line !== undefined);
-  const isolateFragments = (fragments: Fragment[]): Fragment[][] => fragments.map((fragment) => [fragment]);
-
-  const numbers = new Set(findLineNumbers(groups[mainDirection]!, characters));
-  const lineNumbers = composeLines(isolateFragments([...numbers]));
-  const mainLines = composeLines(
-    joinFragments(
-      groups[mainDirection]!.filter((fragment) => !numbers.has(fragment)),
-      characters,
-    ),
-  );
-  mainLines.sort((first, second) => first.baseline - second.baseline || first.left - second.left);
+  const { lines, annotationLines } = buildMainLines(groups[mainDirection]!, context, hasComplexScript);
   const turnedLines = groups.flatMap((fragments, group) => {
     if (group === mainDirection || fragments.length === 0) return [];
-    return composeLines(group === DIAGONAL_GROUP ? isolateFragments(fragments) : joinFragments(fragments, characters));
+    return composeLines(
+      group === DIAGONAL_GROUP ? isolateFragments(fragments) : joinFragments(fragments, characters),
+      context,
+    );
   });
 
   const { width, height } = turnSize(content, mainDirection);
-  const rubyLines = new Set(hasComplexScript ? findRubyLines(mainLines) : []);
-  const lines = attachDropCaps(
-    mainLines.filter((line, index) => !rubyLines.has(line) && !isOverprinted(mainLines, index)),
-  );
-  const graphics =
-    mainDirection === 0
-      ? content.graphics
-      : content.graphics.map((graphic) => ({
-          ...turnRectangle(graphic, content, -mainDirection),
-          kind: 'shape' as const,
-        }));
+  const graphics = content.graphics.map((graphic) => turnGraphic(graphic, content, mainDirection));
   if (isRightToLeftPage) for (const rectangle of [...lines, ...graphics]) mirrorRectangle(rectangle, width);
-  return { pageNumber, width, height, lines, turnedLines, annotationLines: [...lineNumbers, ...rubyLines], graphics };
+  return { pageNumber, width, height, lines, turnedLines, annotationLines, graphics };
+}
+
+function buildMainLines(
+  fragments: Fragment[],
+  context: LineContext,
+  canHaveRuby: boolean,
+): Pick<Page, 'lines' | 'annotationLines'> {
+  const numbers = new Set(findLineNumbers(fragments, context.characters));
+  const textFragments = fragments.filter((fragment) => !numbers.has(fragment));
+  const lines = composeLines(joinFragments(textFragments, context.characters), context);
+  lines.sort((first, second) => first.baseline - second.baseline || first.left - second.left);
+  const rubyLines = new Set(canHaveRuby ? findRubyLines(lines) : []);
+  return {
+    lines: attachDropCaps(lines.filter((line, index) => !rubyLines.has(line) && !isOverprinted(lines, index))),
+    annotationLines: [...composeLines(isolateFragments([...numbers]), context), ...rubyLines],
+  };
+}
+
+const isolateFragments = (fragments: Fragment[]): Fragment[][] => fragments.map((fragment) => [fragment]);
+
+function composeLines(rows: Fragment[][], context: LineContext): Line[] {
+  return rows.map((row) => composeLine(row, context)).filter((line) => line !== undefined);
+}
+
+/** Moves a graphic into the frame of text in `direction`, where a vertical line on the page can be a rule. */
+function turnGraphic(graphic: Graphic, page: Size, direction: number): Graphic {
+  if (direction === 0) return graphic;
+  const turned = turnRectangle(graphic, page, -direction);
+  return { ...turned, kind: isRule(turned) ? 'rule' : graphic.kind === 'image' ? 'image' : 'shape' };
 }
 
 function groupByDirection(fragments: Fragment[]): Fragment[][] {

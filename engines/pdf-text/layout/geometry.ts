@@ -6,6 +6,8 @@ export const DESCENT_EMS = 0.2;
 
 /** Sizes within this ratio are one size: writers round them, and font expansion varies them. */
 const SAME_SIZE_RATIO = 1.06;
+const MAX_RULE_THICKNESS_POINTS = 3.5;
+const MIN_RULE_LENGTH_POINTS = 12;
 
 export const getWidth = (rectangle: Rectangle): number => rectangle.right - rectangle.left;
 export const getHeight = (rectangle: Rectangle): number => rectangle.bottom - rectangle.top;
@@ -37,6 +39,10 @@ export function getBounds(rectangles: readonly Rectangle[]): Rectangle {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const rectangle of rectangles) extendRectangle(bounds, rectangle);
   return bounds;
+}
+
+export function isRule(rectangle: Rectangle): boolean {
+  return getHeight(rectangle) <= MAX_RULE_THICKNESS_POINTS && getWidth(rectangle) >= MIN_RULE_LENGTH_POINTS;
 }
 
 export function isSameSize(first: number, second: number): boolean {

@@ -13,7 +13,7 @@ import type { Block, Line, Rectangle } from './types';
 
 const DEFAULT_LEADING_EMS = 1.3;
 /** Baselines further apart than this multiple of the usual leading have paragraph spacing between them. */
-const PARAGRAPH_SPACING_RATIO = 1.18;
+const PARAGRAPH_SPACING_RATIO = 1.2;
 const MIN_WRAPPED_WIDTH_EMS = 12;
 /** The ends of unjustified lines differ by up to this. */
 const MAX_RAG_EMS = 4;
@@ -74,44 +74,53 @@ export function hasRoomForWord(line: Line, next: Line, columnRight: number): boo
   return line.right + wordWidth + line.fontSize < columnRight;
 }
 
+/** `start` is the index of the current paragraph's first line. The rules run from the strongest sign to the weakest. */
 function startsParagraph(stack: Line[], start: number, index: number, column: Rectangle, leadingEms: number): boolean {
   const line = stack[index]!;
   const above = stack[index - 1]!;
-  const em = line.fontSize;
-  const distanceEms = (line.baseline - above.baseline) / Math.max(em, above.fontSize);
-  if (distanceEms > PARAGRAPH_SPACING_RATIO * leadingEms + 0.02) return true;
+  const distanceEms = (line.baseline - above.baseline) / Math.max(line.fontSize, above.fontSize);
+  if (distanceEms > PARAGRAPH_SPACING_RATIO * leadingEms) return true;
   if (line.isMonospace && above.isMonospace && isCodeStack(stack, start, index)) return false;
   if (line.hasDropCap || BULLET_START.test(line.text) || CONTENTS_ENTRY_END.test(above.text)) return true;
-
-  if (NOTE_MARK_START.test(line.text) && hasRoomForWord(above, line, column.right)) return true;
 
   const isAfterSentence = endsSentence(above.text);
   const isAfterShortLine = hasRoomForWord(above, line, findRightEdge(stack, index - 1, column));
   const isInList = LIST_ITEM_START.test(stack[start]!.text);
-  const isInParentheses = above.text.lastIndexOf('(') > above.text.lastIndexOf(')');
-  if (LIST_ITEM_START.test(line.text) && !isInParentheses && (isAfterSentence || isAfterShortLine || isInList))
-    return true;
-  if (
-    line.isBold !== above.isBold ||
-    line.style.font.isItalic !== above.style.font.isItalic ||
-    line.isMonospace !== above.isMonospace
-  ) {
-    if (isAfterShortLine || (line.isBold && isAfterSentence)) return true;
-  }
-  if (LOWERCASE_START.test(line.text) && !(isAfterSentence && isAfterShortLine)) return false;
+  if (isItemStart(above, line) && (isAfterSentence || isAfterShortLine || isInList)) return true;
+  if (isAfterShortLine && (NOTE_MARK_START.test(line.text) || changesStyle(above, line))) return true;
+  if (isAfterSentence && line.isBold && !above.isBold) return true;
+  if (LOWERCASE_START.test(line.text) || isCentredUnder(above, line)) return isAfterSentence && isAfterShortLine;
 
-  const indentEms = (line.left - above.left) / em;
-  const isCentred = Math.abs(indentEms) > 0.2 && Math.abs(line.left + line.right - above.left - above.right) < 0.5 * em;
-  if (isCentred) return isAfterSentence && isAfterShortLine;
+  const indentEms = (line.left - above.left) / line.fontSize;
   const isSecondLine = index === start + 1;
   if (indentEms < -MIN_INDENT_EMS && !isSecondLine) return isAfterSentence || isAfterShortLine;
-  if (indentEms > MIN_INDENT_EMS && isAfterSentence) {
-    const isHanging = isSecondLine && (isInList || Math.abs((stack[index + 1]?.left ?? 0) - line.left) < 0.2 * em);
-    if (!isHanging) return true;
-  }
-  if (!isAfterShortLine) return false;
-  if (isAfterSentence) return true;
-  return getWidth(above) < SHORT_LINE_SHARE * getWidth(column) && isSecondLine && !/[,;-]$/.test(above.text);
+  const isHanging =
+    isSecondLine && (isInList || Math.abs((stack[index + 1]?.left ?? 0) - line.left) < 0.2 * line.fontSize);
+  if (indentEms > MIN_INDENT_EMS && isAfterSentence && !isHanging) return true;
+  if (!isAfterShortLine || isAfterSentence) return isAfterShortLine;
+  // A short first line without punctuation is a title.
+  return isSecondLine && getWidth(above) < SHORT_LINE_SHARE * getWidth(column) && !/[,;-]$/.test(above.text);
+}
+
+/** A line that starts `12)` may only close a parenthesis. */
+function isItemStart(above: Line, line: Line): boolean {
+  return LIST_ITEM_START.test(line.text) && above.text.lastIndexOf('(') <= above.text.lastIndexOf(')');
+}
+
+function changesStyle(above: Line, line: Line): boolean {
+  return (
+    line.isBold !== above.isBold ||
+    line.isMonospace !== above.isMonospace ||
+    line.style.font.isItalic !== above.style.font.isItalic
+  );
+}
+
+function isCentredUnder(above: Line, line: Line): boolean {
+  const em = line.fontSize;
+  return (
+    Math.abs(line.left - above.left) > 0.2 * em &&
+    Math.abs(line.left + line.right - above.left - above.right) < 0.5 * em
+  );
 }
 
 /** Text that wraps round a picture has a right edge of its own, which the lines on both sides of `index` share. */

@@ -1,3 +1,4 @@
+import { isRule } from '../layout/geometry';
 import type { Graphic, PageContent } from '../layout/types';
 import type { Pdfium } from './loadPdfium';
 import { readPageGeometry } from './pageGeometry';
@@ -8,8 +9,6 @@ import { readCharacters } from './readCharacters';
 
 const TEXT_OBJECT = 1;
 const PATH_OBJECT = 2;
-const MAX_RULE_THICKNESS_POINTS = 3.5;
-const MIN_RULE_LENGTH_POINTS = 12;
 /** A map or a plot can have a million paths; layout needs only the first of them. */
 const MAX_GRAPHIC_COUNT = 1500;
 
@@ -44,8 +43,9 @@ function readGraphics({ native, runtime, scratch }: Pdfium, page: number, crop: 
     const bottom = crop.top - bounds[(scratch >> 2) + 1]!;
     const right = bounds[(scratch >> 2) + 2]! - crop.left;
     const top = crop.top - bounds[(scratch >> 2) + 3]!;
-    const isRule = bottom - top <= MAX_RULE_THICKNESS_POINTS && right - left >= MIN_RULE_LENGTH_POINTS;
-    graphics.push({ left, top, right, bottom, kind: isRule ? 'rule' : type === PATH_OBJECT ? 'shape' : 'image' });
+    const graphic: Graphic = { left, top, right, bottom, kind: type === PATH_OBJECT ? 'shape' : 'image' };
+    if (isRule(graphic)) graphic.kind = 'rule';
+    graphics.push(graphic);
   }
   return graphics;
 }

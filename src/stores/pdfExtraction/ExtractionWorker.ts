@@ -9,6 +9,7 @@ import { EngineStoppedError, connectEngine, type EngineConnection } from '../eng
 import { extractionOutcomes, useRunningExtraction, type ExtractionOutcome } from '../extraction';
 import { loadReadingText } from '../readingTexts';
 import { reportError } from '../toasts';
+import { amendDocument } from './amendDocument';
 import { storeCover, storeLinks, storeSummary } from './storeSummary';
 import { PageFaults, storeText } from './storeText';
 
@@ -121,12 +122,12 @@ export class ExtractionWorker {
       };
       await checkpoint();
       await storeLinks(engine, documentId, pageCount, checkpoint);
-      // Sync brings a document's text with it.
-      const hasText = !!(await loadReadingText(documentId).catch(() => null));
-      await this.finishJob(
-        job,
-        hasText ? 'ready' : await storeText(engine, documentId, pageCount, job.faults, checkpoint),
-      );
+      // The text exists already when sync has brought it, or when the app was closed just after storing it.
+      const storedText = await loadReadingText(documentId).catch(() => null);
+      const outcome = storedText ? 'ready' : await storeText(engine, documentId, pageCount, job.faults, checkpoint);
+      const text = outcome === 'ready' ? await loadReadingText(documentId) : null;
+      if (text) await amendDocument(documentId, { wordCount: text.wordCount });
+      await this.finishJob(job, outcome);
     });
   }
 

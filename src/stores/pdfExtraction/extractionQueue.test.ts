@@ -206,6 +206,17 @@ it('runs an interrupted extraction again at the next start', async () => {
   expect(await waitForOutcome(documentId)).toBe('ready');
 });
 
+it('completes the record when the app was closed just after it stored the text', async () => {
+  const documentId = await addGeneratedPdf(createPlainPdf(['The ferry waits.']));
+  await waitForOutcome(documentId);
+  await documents.update(documentId, { wordCount: 0 });
+
+  await retryExtraction(documentId);
+  await waitForOutcome(documentId);
+
+  expect(documents.get(documentId).wordCount).toBe(3);
+});
+
 it('leaves no file of a document that is deleted meanwhile', async () => {
   interceptRequest = (method, parameters) => method === 'readSummary' && deleteDocument(parameters.fileId);
   const documentId = await addGeneratedPdf(createPlainPdf());

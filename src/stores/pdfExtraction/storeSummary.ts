@@ -5,6 +5,7 @@ import { getServices } from '../../services/Services';
 import { PAGES_PER_LINKS_FILE, getLinksFileName, refreshDocumentFiles } from '../documentFiles';
 import { getDocumentPaths } from '../documentPaths';
 import { documents } from '../documents';
+import { amendDocument } from './amendDocument';
 
 /** Stores what the library and the page view need first: page count, page sizes, title and outline. */
 export async function storeSummary(engine: PdfEngine, documentId: string): Promise<void> {
@@ -12,7 +13,7 @@ export async function storeSummary(engine: PdfEngine, documentId: string): Promi
   const paths = getDocumentPaths(documentId);
   const { info, title, outline } = await engine.request('readSummary', { fileId: documentId });
   const automaticTitle = documents.get(documentId)?.isTitleAutomatic ? findMeaningfulTitle(title) : null;
-  await documents.update(documentId, { pageCount: info.pageCount, ...(automaticTitle && { title: automaticTitle }) });
+  await amendDocument(documentId, { pageCount: info.pageCount, ...(automaticTitle && { title: automaticTitle }) });
   await files.writeFile(paths.outline, JSON.stringify(outline));
   await files.writeFile(paths.info, JSON.stringify(info));
   await refreshDocumentFiles(documentId);

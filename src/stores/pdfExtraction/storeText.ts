@@ -1,6 +1,5 @@
 import type { TextBatch, TextOutcome } from '../../domain/pdfEngine';
 import type { PdfEngine } from '../../services/pdfEngineClient';
-import { documents } from '../documents';
 import { useRunningExtraction } from '../extraction';
 import { storeReadingText } from '../readingTexts';
 
@@ -68,6 +67,5 @@ export async function storeText(
   } catch (error) {
     if (!(error instanceof EmptyTextError)) throw error;
   }
-  await documents.update(documentId, { wordCount: batch.result!.wordCount });
   return batch.result!.outcome;
 }
