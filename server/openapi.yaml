@@ -149,6 +149,7 @@ paths:
     post:
       operationId: pushRecords
       summary: Stores records, last write wins. Repeating a push changes nothing.
+      description: A batch that would take the account's records past their quota gets 413 `quota_exceeded`.
       security:
         - accountToken: []
       x-timeout-seconds: 30
@@ -710,7 +711,9 @@ components:
           type: boolean
         data:
           type: string
-          description: The record's other fields as JSON text, at most 256 KB. The server does not parse it.
+          description: >-
+            The record's other fields as JSON text, at most 256 KB. The server does not parse it. It is empty for a
+            deleted record.
     PushRequest:
       type: object
       required: [deviceId, records]

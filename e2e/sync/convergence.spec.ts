@@ -33,12 +33,8 @@ const step = fc.oneof(
   { weight: 1, arbitrary: fc.record({ action: fc.constant('replay'), choice: fc.nat({ max: 20 }) }) },
 );
 
-function describeVersion({ text, deleted }): string {
-  return deleted ? `${text} (deleted)` : text;
-}
-
 function listRecords(collection) {
-  return collection.table.getAllStored().sort((first, second) => first.id.localeCompare(second.id));
+  return [...collection.getAll()].sort((first, second) => first.id.localeCompare(second.id));
 }
 
 /** Returns the highlight's id, or undefined when the device has none to change. */
@@ -51,7 +47,7 @@ async function writeHighlight(device: Device, action: string, choice: number, te
   return id;
 }
 
-/** Returns, by highlight, the last write that any device made to it. */
+/** Returns, by highlight, the text that any device last wrote to it, unless the last write was a delete. */
 async function runSteps(devices: Device[], steps) {
   const lastWrites = new Map<string, string>();
   const pushes: Request[] = [];
@@ -78,7 +74,8 @@ async function runSteps(devices: Device[], steps) {
       const id = await device.runAsMinutesAgo(steps.length - stepIndex, () =>
         writeHighlight(device, action, choice, text),
       );
-      if (id) lastWrites.set(id, describeVersion(device.highlights.table.getStored(id)!));
+      if (id && action === 'delete') lastWrites.delete(id);
+      else if (id) lastWrites.set(id, text);
     }
   }
   return lastWrites;
@@ -96,9 +93,7 @@ test('three devices converge and lose no write, through faults and with clocks a
       expect(listRecords(other.highlights)).toEqual(listRecords(first.highlights));
       expect(listRecords(other.documents)).toEqual(listRecords(first.documents));
     }
-    expect(new Map(listRecords(first.highlights).map((record) => [record.id, describeVersion(record)]))).toEqual(
-      lastWrites,
-    );
+    expect(new Map(listRecords(first.highlights).map((record) => [record.id, record.text]))).toEqual(lastWrites);
     for (const { documentId } of first.highlights.getAll()) expect(first.documents.get(documentId)).toBeDefined();
     for (const { contentHash } of first.documents.getAll())
       expect(first.documents.getGroup(contentHash)).toHaveLength(1);

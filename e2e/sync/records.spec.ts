@@ -58,6 +58,35 @@ test('a highlight deleted offline stays deleted when another device pushes its o
   expect([a.listHighlightTexts(), b.listHighlightTexts()]).toEqual([[], []]);
 });
 
+test('a delete sends none of the record’s fields', async () => {
+  const { a, documentId } = await createSyncedPair();
+  await a.deleteDocument(documentId);
+  const sentData: string[] = [];
+
+  await a.syncRecords(async (request) => {
+    if (request.method === 'POST') sentData.push(...(await request.clone().json()).records.map(({ data }) => data));
+    return fetch(request);
+  });
+
+  expect(sentData).toEqual(['', '']);
+});
+
+test('a delete reaches a full account, and the records that were refused follow it', async () => {
+  const { a, b, documentId, highlightId } = await createSyncedPair();
+  await a.addHighlight(documentId, 'tide');
+  await a.highlights.remove(highlightId);
+  let isFull = true;
+
+  await a.syncRecords(async (request) => {
+    if (request.method === 'POST') isFull &&= (await request.clone().json()).records.some(({ deleted }) => !deleted);
+    const isRefused = isFull && request.method === 'POST';
+    return isRefused ? Response.json({ code: 'quota_exceeded', message: '' }, { status: 413 }) : fetch(request);
+  });
+  await b.syncRecords();
+
+  expect(b.listHighlightTexts()).toEqual(['tide']);
+});
+
 test('an edit made while its record is being pushed is sent too', async () => {
   const { a, b, highlightId } = await createSyncedPair();
   await a.highlights.update(highlightId, { text: 'first' });

@@ -14,17 +14,8 @@ var defaultEnvironment = map[string]string{
 
 // applyStandIns replaces the production dependencies that a development machine lacks.
 func applyStandIns(dependencies *app.Dependencies) {
-	// Accounts
 	dependencies.Mailer = devMailbox
-
-	// Allowances and rewards
 	dependencies.AdDuration = 0 // The fake ad ends on demand.
-
-	// Articles
 	dependencies.ArticleAddressPolicy = isPublicOrLoopbackAddress
-
-	// Companion
-
-	// Billing
 	dependencies.PurchaseVerifiers[fakeStore] = fakeVerifier{clock: dependencies.Clock}
 }

@@ -23,6 +23,8 @@ CREATE TABLE allowance_reservations (
     kind        text NOT NULL,
     local_date  date NOT NULL,
     is_lifetime boolean NOT NULL,
+    -- Set while the reservation is provisional. It stops counting at this time, so a crash charges nothing.
+    expires_at  timestamptz,
     PRIMARY KEY (id, user_id)
 );
 CREATE INDEX allowance_reservations_user_id ON allowance_reservations (user_id);

@@ -4,7 +4,7 @@ CREATE TABLE ai_requests (
     request_id     uuid NOT NULL,
     request_hash   bytea NOT NULL,
     attempt_count  integer NOT NULL,
-    -- The reservation is held while failure_count is below attempt_count.
+    -- The reservation is refunded when failure_count reaches attempt_count.
     failure_count  integer NOT NULL,
     reservation_id uuid,
     created_at     timestamptz NOT NULL,

@@ -24,9 +24,9 @@ func (s *Service) DeleteAccount(ctx context.Context, id uuid.UUID, password stri
 	return err
 }
 
-// PurgeDeletedAccounts removes each deleted account's files, through deleteFiles, and then its rows.
+// PurgeDeletedAccounts calls beforeDelete for each deleted account, and then removes its rows.
 // An account that fails keeps its users row, so the next run tries it again.
-func (s *Service) PurgeDeletedAccounts(ctx context.Context, deleteFiles func(accountID uuid.UUID) error) error {
+func (s *Service) PurgeDeletedAccounts(ctx context.Context, beforeDelete func(accountID uuid.UUID) error) error {
 	rows, _ := s.pool.Query(ctx, `SELECT id FROM users WHERE purge_at <= $1 ORDER BY purge_at`, s.clock.Now())
 	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	if err != nil {
@@ -34,7 +34,7 @@ func (s *Service) PurgeDeletedAccounts(ctx context.Context, deleteFiles func(acc
 	}
 	var failures []error
 	for _, id := range ids {
-		err := deleteFiles(id)
+		err := beforeDelete(id)
 		if err == nil {
 			_, err = s.pool.Exec(ctx, `DELETE FROM users WHERE id = $1`, id)
 		}

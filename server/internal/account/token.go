@@ -51,36 +51,45 @@ func (s *Service) IssueToken(user User, tokenVersion int) (string, error) {
 
 // Authenticate returns the owner of token. renewedToken is empty until token is a day old.
 func (s *Service) Authenticate(ctx context.Context, token string) (user User, renewedToken string, err error) {
-	var claims tokenClaims
-	_, err = jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
-		jwt.WithExpirationRequired(),
-		jwt.WithTimeFunc(s.clock.Now))
-	if err != nil || claims.IssuedAt == nil {
-		return User{}, "", ErrInvalidToken
-	}
-	if user.ID, err = uuid.Parse(claims.Subject); err != nil {
-		return User{}, "", ErrInvalidToken
-	}
-	err = s.pool.QueryRow(ctx,
-		`SELECT kind = 'guest' FROM users WHERE id = $1 AND token_version = $2 AND purge_at IS NULL`,
-		user.ID, claims.Version).Scan(&user.IsGuest)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return User{}, "", ErrInvalidToken
-	}
-	if err != nil {
-		return User{}, "", fmt.Errorf("select user: %w", err)
-	}
-
+	user, claims, err := s.parseToken(ctx, token)
 	now := s.clock.Now()
-	if now.Sub(claims.IssuedAt.Time) < tokenRenewalAge {
-		return user, "", nil
+	if err != nil || now.Sub(claims.IssuedAt.Time) < tokenRenewalAge {
+		return user, "", err
 	}
 	if _, err := s.pool.Exec(ctx, `UPDATE users SET last_seen_at = $2 WHERE id = $1`, user.ID, now); err != nil {
 		return User{}, "", fmt.Errorf("update last_seen_at: %w", err)
 	}
 	renewedToken, err = s.IssueToken(user, claims.Version)
 	return user, renewedToken, err
+}
+
+// CheckToken returns ErrInvalidToken unless token is valid. Unlike Authenticate, it never writes.
+func (s *Service) CheckToken(ctx context.Context, token string) error {
+	_, _, err := s.parseToken(ctx, token)
+	return err
+}
+
+func (s *Service) parseToken(ctx context.Context, token string) (user User, claims tokenClaims, err error) {
+	_, err = jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.secret, nil },
+		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
+		jwt.WithExpirationRequired(),
+		jwt.WithTimeFunc(s.clock.Now))
+	if err != nil || claims.IssuedAt == nil {
+		return User{}, claims, ErrInvalidToken
+	}
+	if user.ID, err = uuid.Parse(claims.Subject); err != nil {
+		return User{}, claims, ErrInvalidToken
+	}
+	err = s.pool.QueryRow(ctx,
+		`SELECT kind = 'guest' FROM users WHERE id = $1 AND token_version = $2 AND purge_at IS NULL`,
+		user.ID, claims.Version).Scan(&user.IsGuest)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return User{}, claims, ErrInvalidToken
+	}
+	if err != nil {
+		return User{}, claims, fmt.Errorf("select user: %w", err)
+	}
+	return user, claims, nil
 }
 
 func validateSecret(secret string) error {

@@ -20,23 +20,6 @@ type ledger struct {
 	localDate time.Time
 }
 
-// convertToDate returns the calendar date of instant in timeZone, as midnight UTC, which is how pgx scans a date.
-func convertToDate(instant time.Time, timeZone *time.Location) time.Time {
-	year, month, day := instant.In(timeZone).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
-}
-
-// computeEndOfDay returns the first instant after the calendar date in timeZone.
-func computeEndOfDay(date time.Time, timeZone *time.Location) time.Time {
-	midnight := time.Date(date.Year(), date.Month(), date.Day()+1, 0, 0, 0, 0, timeZone)
-	if convertToDate(midnight, timeZone).Equal(date) {
-		// A clock change skips this midnight, and time.Date has resolved it to the hour before.
-		_, transition := midnight.ZoneBounds()
-		return transition
-	}
-	return midnight
-}
-
 // lockLedger locks the user's ledger row and advances its date to localDate. The date never decreases, so a change of
 // time zone cannot bring back a day that has ended. A guest's row is always locked before its account's.
 func lockLedger(ctx context.Context, tx pgx.Tx, userID uuid.UUID, localDate time.Time) (ledger, error) {
@@ -71,35 +54,6 @@ func (s *Service) withLedger(
 		}
 		return operation(tx, ledger, status)
 	})
-}
-
-// MergeGuest adds the usage and grants that the guest sees to the account, and makes the guest use the account's
-// counters from now on. Repeating it has no effect.
-func MergeGuest(ctx context.Context, db Database, guestID, accountID uuid.UUID) error {
-	err := pgx.BeginFunc(ctx, db, func(tx pgx.Tx) error {
-		source, err := lockLedger(ctx, tx, guestID, time.Time{})
-		if err != nil {
-			return err
-		}
-		if _, err := lockLedger(ctx, tx, accountID, source.localDate); err != nil {
-			return err
-		}
-		batch := &pgx.Batch{}
-		batch.Queue(`
-			INSERT INTO allowance_reservations (id, user_id, kind, local_date, is_lifetime)
-			SELECT id, $2, kind, local_date, is_lifetime FROM allowance_reservations WHERE user_id = $1
-			ON CONFLICT DO NOTHING`, source.ownerID, accountID)
-		batch.Queue(`
-			INSERT INTO reward_grants (id, user_id, kind, amount, local_date, expires_at, created_at)
-			SELECT id, $2, kind, amount, local_date, expires_at, created_at FROM reward_grants WHERE user_id = $1
-			ON CONFLICT DO NOTHING`, source.ownerID, accountID)
-		batch.Queue(`UPDATE allowance_ledgers SET linked_account_id = $2 WHERE user_id = $1`, guestID, accountID)
-		return tx.SendBatch(ctx, batch).Close()
-	})
-	if err != nil {
-		return fmt.Errorf("merge guest %s into account %s: %w", guestID, accountID, err)
-	}
-	return nil
 }
 
 // DeletePastDays removes the daily usage, expired grants and guest budgets that no longer affect any limit.

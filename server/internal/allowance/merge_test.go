@@ -50,12 +50,18 @@ func TestRefundReachesAMergedReservation(t *testing.T) {
 	require.Equal(t, 1, f.countRemaining(account, AIMessages))
 }
 
-func TestGuestKeepsItsOwnUsageAfterTheAccountIsPurged(t *testing.T) {
+func TestUnlinkedGuestKeepsTheUsageAndGrantsOfAPurgedAccount(t *testing.T) {
 	f := newFixture(t)
 	account := f.newAccount()
 	f.reserve(f.guest, ArticleImports)
 	f.merge(f.guest, account)
+	f.reserve(account, ArticleImports)
+	f.addGrant(account, SpeedBooks)
+
+	require.NoError(t, UnlinkGuests(t.Context(), f.pool, account.UserID))
 	_, err := f.pool.Exec(t.Context(), `DELETE FROM users WHERE id = $1`, account.UserID)
 	require.NoError(t, err)
-	require.Equal(t, 1, f.countRemaining(f.guest, ArticleImports))
+
+	actual := f.readStatus(f.guest)
+	require.Equal(t, []int{2, 1}, []int{actual.LifetimeImports, actual.Granted[SpeedBooks]})
 }

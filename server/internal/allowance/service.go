@@ -60,34 +60,6 @@ func (s *Service) Check(ctx context.Context, db Database, caller Caller, kind Ki
 	return status.checkRemaining(kind)
 }
 
-// Reserve takes one unit of kind and returns the reservation's id, or returns ErrLimitReached. Reservations for one
-// user run one at a time, and inside a transaction the lock is held until that transaction ends.
-func (s *Service) Reserve(ctx context.Context, db Database, caller Caller, kind Kind) (uuid.UUID, error) {
-	reservationID := uuid.New()
-	err := s.withLedger(ctx, db, caller, func(tx pgx.Tx, ledger ledger, status Status) error {
-		if err := status.checkRemaining(kind); err != nil {
-			return err
-		}
-		_, err := tx.Exec(ctx, `
-			INSERT INTO allowance_reservations (id, user_id, kind, local_date, is_lifetime)
-			VALUES ($1, $2, $3, $4, $5)`,
-			reservationID, ledger.ownerID, kind, ledger.localDate, isLifetime(kind, status.Entitlement.Tier))
-		return err
-	})
-	if err != nil {
-		return uuid.Nil, fmt.Errorf("reserve %s for user %s: %w", kind, caller.UserID, err)
-	}
-	return reservationID, nil
-}
-
-// Refund returns a reserved unit. Repeating it has no effect.
-func Refund(ctx context.Context, db database.Querier, reservationID uuid.UUID) error {
-	if _, err := db.Exec(ctx, `DELETE FROM allowance_reservations WHERE id = $1`, reservationID); err != nil {
-		return fmt.Errorf("refund reservation %s: %w", reservationID, err)
-	}
-	return nil
-}
-
 // SpendGuestBudget counts one request against the budget that all guests share, or returns ErrGuestBudgetSpent. It
 // does nothing for an account. A refund does not restore the budget, because the server has done the work.
 func (s *Service) SpendGuestBudget(ctx context.Context, db database.Querier, caller Caller) error {

@@ -77,8 +77,8 @@ func queryStatus(ctx context.Context, tx pgx.Tx, caller Caller, ledger ledger, n
 func (s *Status) queryUsage(ctx context.Context, tx pgx.Tx, ledger ledger) error {
 	rows, err := tx.Query(ctx, `
 		SELECT kind, count(*) FILTER (WHERE local_date = $2), count(*) FILTER (WHERE is_lifetime)
-		FROM allowance_reservations WHERE user_id = $1 GROUP BY kind`,
-		ledger.ownerID, ledger.localDate)
+		FROM allowance_reservations WHERE user_id = $1 AND (expires_at IS NULL OR expires_at > $3) GROUP BY kind`,
+		ledger.ownerID, ledger.localDate, s.ReadAt)
 	if err != nil {
 		return err
 	}

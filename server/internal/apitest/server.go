@@ -80,6 +80,15 @@ func (s *Server) GetLog() string {
 	return s.log.buffer.String()
 }
 
+// WaitForBlockedBackend waits until a statement on the server's database waits for a lock, and returns its process id.
+func (s *Server) WaitForBlockedBackend() (backendID int) {
+	require.Eventually(s.t, func() bool {
+		return s.Pool.QueryRow(s.t.Context(), `
+			SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).Scan(&backendID) == nil
+	}, time.Minute, 5*time.Millisecond)
+	return backendID
+}
+
 type logBuffer struct {
 	mutex  sync.Mutex
 	buffer bytes.Buffer

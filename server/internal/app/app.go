@@ -2,6 +2,7 @@
 package app
 
 import (
+	"errors"
 	"log/slog"
 	"time"
 
@@ -24,99 +25,58 @@ import (
 
 // Dependencies holds what the dev server and tests replace with stand-ins. No environment variable selects one.
 type Dependencies struct {
-	Clock  clock.Clock
-	Logger *slog.Logger
-
-	// Accounts
-	Mailer mail.Sender // nil without SMTP_HOST
-
-	// Allowances and rewards
-	AdDuration time.Duration
-
-	// Articles
+	Clock                clock.Clock
+	Logger               *slog.Logger
+	Mailer               mail.Sender // nil without SMTP_HOST
+	AdDuration           time.Duration
 	ArticleAddressPolicy article.AddressPolicy
-
-	// Companion
-	CompanionEngine companion.Engine
-
-	// Billing
-	PurchaseVerifiers billing.Verifiers
+	CompanionEngine      companion.Engine
+	PurchaseVerifiers    billing.Verifiers
 }
 
 // NewDependencies returns the production dependencies.
 func NewDependencies(config Config, logger *slog.Logger) (Dependencies, error) {
-	dependencies := Dependencies{Clock: clock.System{}, Logger: logger}
-
-	// Accounts
-	mailer, err := mail.NewSender(config.Mail)
-	if err != nil {
-		return Dependencies{}, err
-	}
-	dependencies.Mailer = mailer
-
-	// Allowances and rewards
-	dependencies.AdDuration = reward.AdDuration
-
-	// Articles
-	dependencies.ArticleAddressPolicy = article.IsPublicAddress
-
-	// Companion
-	companionEngine, err := companion.NewEngine(config.Companion)
-	if err != nil {
-		return Dependencies{}, err
-	}
-	dependencies.CompanionEngine = companionEngine
-
-	// Billing
-	verifiers, err := billing.NewVerifiers(config.Billing, dependencies.Clock)
-	if err != nil {
-		return Dependencies{}, err
-	}
-	dependencies.PurchaseVerifiers = verifiers
-
-	return dependencies, nil
+	mailer, mailErr := mail.NewSender(config.Mail)
+	companionEngine, companionErr := companion.NewEngine(config.Companion)
+	verifiers, billingErr := billing.NewVerifiers(config.Billing, clock.System{})
+	return Dependencies{
+		Clock:                clock.System{},
+		Logger:               logger,
+		Mailer:               mailer,
+		AdDuration:           reward.AdDuration,
+		ArticleAddressPolicy: article.IsPublicAddress,
+		CompanionEngine:      companionEngine,
+		PurchaseVerifiers:    verifiers,
+	}, errors.Join(mailErr, companionErr, billingErr)
 }
 
 // NewHandlers creates every subject's service.
 func NewHandlers(pool *pgxpool.Pool, config Config, dependencies Dependencies) (*httpapi.Handlers, error) {
-	var err error
-	h := &httpapi.Handlers{Pool: pool, Clock: dependencies.Clock, Logger: dependencies.Logger}
-	h.Limiter = ratelimit.NewLimiter(pool, h.Clock, config.RateLimit)
-
-	// Allowances and rewards
-	h.Allowances = allowance.NewService(h.Clock, config.Allowance)
-	if h.AdCatalog, err = reward.LoadCatalog(config.Reward.AdDirectory); err != nil {
+	serverClock, logger := dependencies.Clock, dependencies.Logger
+	accounts, accountErr := account.NewService(pool, serverClock, config.Account)
+	blobs, blobErr := blob.NewStore(config.Blob)
+	adCatalog, adErr := reward.LoadCatalog(config.Reward.AdDirectory)
+	voices, voiceErr := voice.LoadCatalog(config.Voice)
+	if err := errors.Join(accountErr, blobErr, adErr, voiceErr); err != nil {
 		return nil, err
 	}
-	h.Rewards = reward.NewService(pool, h.Allowances, h.AdCatalog, h.Clock, dependencies.AdDuration)
-
-	// Accounts
-	h.Mailer = dependencies.Mailer
-	if h.Accounts, err = account.NewService(pool, h.Clock, config.Account); err != nil {
-		return nil, err
-	}
-
-	// Sync
-	blobs, err := blob.NewStore(config.Blob)
-	if err != nil {
-		return nil, err
-	}
-	h.Sync = cloudsync.NewService(pool, h.Clock, blobs, config.Sync)
-	h.Changes = cloudsync.NewNotifier(pool.Config().ConnConfig, h.Logger)
-
-	// Articles
-	h.Articles = article.NewService(pool, h.Clock, article.NewFetcher(dependencies.ArticleAddressPolicy), h.Allowances, h.Limiter)
-
-	// Companion
-	h.Companion = companion.NewService(pool, h.Clock, h.Logger, h.Allowances, dependencies.CompanionEngine)
-
-	// Billing
-	h.Billing = billing.NewService(pool, h.Clock, dependencies.PurchaseVerifiers)
-
-	// Voices
-	if h.Voices, err = voice.LoadCatalog(config.Voice); err != nil {
-		return nil, err
-	}
-
-	return h, nil
+	limiter := ratelimit.NewLimiter(pool, serverClock, config.RateLimit)
+	allowances := allowance.NewService(serverClock, config.Allowance)
+	return &httpapi.Handlers{
+		Pool:       pool,
+		Clock:      serverClock,
+		Logger:     logger,
+		Limiter:    limiter,
+		Accounts:   accounts,
+		Mailer:     dependencies.Mailer,
+		Sync:       cloudsync.NewService(pool, serverClock, blobs, config.Sync),
+		Changes:    cloudsync.NewNotifier(pool.Config().ConnConfig, logger),
+		Allowances: allowances,
+		Rewards:    reward.NewService(pool, allowances, adCatalog, serverClock, dependencies.AdDuration),
+		AdCatalog:  adCatalog,
+		Articles:   article.NewService(pool, serverClock, article.NewFetcher(dependencies.ArticleAddressPolicy), allowances, limiter),
+		Companion:  companion.NewService(pool, serverClock, logger, allowances, dependencies.CompanionEngine),
+		Billing:    billing.NewService(pool, serverClock, dependencies.PurchaseVerifiers),
+		Voices:     voices,
+	}, nil
 }

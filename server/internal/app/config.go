@@ -23,29 +23,15 @@ type Config struct {
 	HTTP        httpapi.Config
 	RateLimit   ratelimit.Config
 	Worker      worker.Config
-
-	// Accounts
-	Account account.Config
-	Mail    mail.Config
-
-	// Sync
-	Blob blob.Config
-	Sync cloudsync.Config
-
-	// Allowances and rewards
-	Allowance allowance.Config
-	Reward    reward.Config
-
-	// Articles
-
-	// Companion
-	Companion companion.Config
-
-	// Billing
-	Billing billing.Config
-
-	// Voices
-	Voice voice.Config
+	Account     account.Config
+	Mail        mail.Config
+	Blob        blob.Config
+	Sync        cloudsync.Config
+	Allowance   allowance.Config
+	Reward      reward.Config
+	Companion   companion.Config
+	Billing     billing.Config
+	Voice       voice.Config
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.

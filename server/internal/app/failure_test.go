@@ -68,11 +68,7 @@ func (i instances) startBlockedPush(t *testing.T) (status <-chan int, backendID 
 	body, err := json.Marshal(httpapi.PushRequest{DeviceID: "a", Records: interrupted})
 	require.NoError(t, err)
 	status = i.startRequest(t, http.MethodPost, "/sync/push", bytes.NewReader(body))
-	require.Eventually(t, func() bool {
-		return i.local.Pool.QueryRow(t.Context(), `
-			SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`).Scan(&backendID) == nil
-	}, time.Minute, 5*time.Millisecond)
-	return status, backendID, func() { require.NoError(t, tx.Rollback(t.Context())) }
+	return status, i.local.WaitForBlockedBackend(), func() { require.NoError(t, tx.Rollback(t.Context())) }
 }
 
 func TestKillingTheAPIInMidPushLosesNothing(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
+	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/apitest"
 	"pagelark/server/internal/app"
 	"pagelark/server/internal/httpapi"
@@ -61,6 +62,40 @@ func TestPurgeLeavesNoRowOrFileOfADeletedAccount(t *testing.T) {
 	require.Empty(t, findTablesWith(t, server, session.AccountID))
 	require.NoDirExists(t, filepath.Join(server.Config.Blob.Directory, session.AccountID.String()))
 	require.Equal(t, pdfContent, kept.Send(http.MethodGet, "/files/d1/pdf", nil).Body)
+}
+
+func TestDeletingAnAccountRefillsNoAllowance(t *testing.T) {
+	server := apitest.StartServer(t)
+	guest, signUp := server.NewGuest(), credentials
+	signUp.GuestToken = &guest.Token
+	session := apitest.Decode[httpapi.AccountSession](t, server.NewClient("").Send(http.MethodPost, "/auth/register", signUp))
+	caller := allowance.Caller{UserID: session.AccountID, TimeZone: time.UTC}
+	_, err := server.Handlers.Allowances.Reserve(t.Context(), server.Pool, caller, allowance.ArticleImports)
+	require.NoError(t, err)
+	server.NewClient(session.Token).Send(http.MethodDelete, "/account", httpapi.AccountDeletion{Password: credentials.Password})
+
+	runAllJobs(t, server)
+
+	require.Empty(t, findTablesWith(t, server, session.AccountID))
+	require.Equal(t, 1, apitest.Decode[httpapi.AllowanceStatus](t, guest.Send(http.MethodGet, "/allowances", nil)).LifetimeImports)
+}
+
+func TestShortLivedRowsAreDeletedOnlyOnceTheyExpire(t *testing.T) {
+	server := apitest.StartServer(t)
+	rowID := uuid.New()
+	_, err := server.Pool.Exec(t.Context(), `
+		WITH request AS (INSERT INTO ai_requests VALUES ($2, $1, '', 1, 0, NULL, $3)),
+			import AS (INSERT INTO article_imports VALUES ($1, false, $3::timestamptz + interval '7 days'))
+		INSERT INTO reports VALUES ($1, $2, 'aiAnswer', 'Herring.', 'other', $3)`,
+		rowID, server.NewAccount().UserID, apitest.StartTime)
+	require.NoError(t, err)
+
+	runAllJobs(t, server)
+	require.ElementsMatch(t, []string{"ai_requests", "article_imports", "reports"}, findTablesWith(t, server, rowID))
+
+	server.Clock.Advance(90 * 24 * time.Hour)
+	runAllJobs(t, server)
+	require.Empty(t, findTablesWith(t, server, rowID))
 }
 
 func TestOnlyGuestsIdleForAYearAreDeleted(t *testing.T) {

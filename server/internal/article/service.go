@@ -62,13 +62,9 @@ func (s *Service) StartImport(ctx context.Context, caller allowance.Caller, rawU
 		return Import{}, err
 	}
 
-	result, now := Import{Fetched: fetched, ID: uuid.New()}, s.clock.Now()
-	_, err = s.pool.Exec(ctx, `
-		WITH expired AS (
-			DELETE FROM article_imports
-			WHERE id IN (SELECT id FROM article_imports WHERE expires_at <= $2 FOR UPDATE SKIP LOCKED)
-		)
-		INSERT INTO article_imports (id, expires_at) VALUES ($1, $3)`, result.ID, now, now.Add(importLifetime))
+	result := Import{Fetched: fetched, ID: uuid.New()}
+	_, err = s.pool.Exec(ctx, `INSERT INTO article_imports (id, expires_at) VALUES ($1, $2)`,
+		result.ID, s.clock.Now().Add(importLifetime))
 	if err != nil {
 		return Import{}, fmt.Errorf("insert import %s: %w", result.ID, err)
 	}
@@ -94,4 +90,10 @@ func (s *Service) CommitImport(ctx context.Context, caller allowance.Caller, imp
 		_, err = tx.Exec(ctx, `UPDATE article_imports SET is_committed = true WHERE id = $1`, importID)
 		return err
 	})
+}
+
+// DeleteExpiredImports removes the ids that can no longer be committed.
+func (s *Service) DeleteExpiredImports(ctx context.Context) error {
+	_, err := s.pool.Exec(ctx, `DELETE FROM article_imports WHERE expires_at <= $1`, s.clock.Now())
+	return err
 }

@@ -39,8 +39,10 @@ func (s *Service) deleteFileRecords(ctx context.Context, tx pgx.Tx, accountID uu
 	}
 	rows, _ = tx.Query(ctx, `
 		WITH removed AS (
-			UPDATE sync_records SET deleted = true, updated_at = $5, sequence = $4::bigint + array_position($3, id)
-			WHERE user_id = $1 AND collection = $2 AND id = ANY ($3::text[]) RETURNING data::json),
+			SELECT data::json FROM sync_records WHERE user_id = $1 AND collection = $2 AND id = ANY ($3::text[])),
+		erased AS (
+			UPDATE sync_records SET deleted = true, data = '', updated_at = $5, sequence = $4::bigint + array_position($3, id)
+			WHERE user_id = $1 AND collection = $2 AND id = ANY ($3)),
 		counted AS (
 			UPDATE users SET file_bytes = file_bytes - (SELECT sum((data ->> 'byteCount')::bigint) FROM removed) WHERE id = $1)
 		SELECT (data ->> 'blobId')::uuid FROM removed`,

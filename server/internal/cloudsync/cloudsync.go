@@ -5,17 +5,9 @@
 package cloudsync
 
 import (
-	"context"
-	"errors"
-	"fmt"
-	"strconv"
-	"strings"
-
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"pagelark/server/internal/apperr"
 	"pagelark/server/internal/blob"
 	"pagelark/server/internal/clock"
 )
@@ -26,17 +18,14 @@ const (
 	filesCollection = "file"
 )
 
-// ErrStaleCursor reports a cursor from another account, or from before the database was restored.
-var ErrStaleCursor = apperr.New(apperr.Conflict, "since is not a cursor of this account; sync from the start")
-
-var errAccountDeleted = apperr.New(apperr.Unauthorized, "the account is deleted")
-
 // Config holds the settings for sync.
 type Config struct {
 	MaxAccountFileBytes int64 `env:"MAX_ACCOUNT_FILE_BYTES" envDefault:"5368709120"`
+	// MaxAccountRecordBytes also bounds the number of records, since each counts as its data plus recordOverheadBytes.
+	MaxAccountRecordBytes int64 `env:"MAX_ACCOUNT_RECORD_BYTES" envDefault:"268435456"`
 }
 
-// Record is one version of a synced record. The server does not interpret Data.
+// Record is one version of a synced record. The server does not interpret Data, and stores none for a deleted record.
 type Record struct {
 	Collection string `json:"collection"`
 	ID         string `json:"id"`
@@ -60,39 +49,6 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, blobs *blob.Store, config
 
 // GetFileQuota returns the number of bytes that an account's files may occupy.
 func (s *Service) GetFileQuota() int64 { return s.config.MaxAccountFileBytes }
-
-// cursor is a position in an account's sequence of writes.
-type cursor struct {
-	epoch    uuid.UUID
-	sequence int64
-}
-
-func (c cursor) String() string { return fmt.Sprintf("%s.%d", c.epoch, c.sequence) }
-
-// parseCursor reads text, where "" is the start, and checks it against the account's latest cursor.
-func parseCursor(text string, latest cursor) (cursor, error) {
-	if text == "" {
-		return cursor{epoch: latest.epoch}, nil
-	}
-	digits, hasEpoch := strings.CutPrefix(text, latest.epoch.String()+".")
-	sequence, err := strconv.ParseInt(digits, 10, 64)
-	if !hasEpoch || err != nil || sequence > latest.sequence {
-		return cursor{}, ErrStaleCursor
-	}
-	return cursor{epoch: latest.epoch, sequence: sequence}, nil
-}
-
-// reserveSequence locks the account until tx ends, and reserves the count numbers that follow the returned cursor.
-func reserveSequence(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, count int) (cursor, error) {
-	var previous cursor
-	err := tx.QueryRow(ctx, `
-		UPDATE users SET sync_sequence = sync_sequence + $2 WHERE id = $1 AND purge_at IS NULL
-		RETURNING sync_epoch, sync_sequence - $2`, accountID, count).Scan(&previous.epoch, &previous.sequence)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return cursor{}, errAccountDeleted
-	}
-	return previous, err
-}
 
 // scanRecord reads the columns collection, id, updated_at, deleted and data, followed by extraColumns.
 func scanRecord(row pgx.CollectableRow, extraColumns ...any) (Record, error) {

@@ -36,10 +36,12 @@ func (s *Service) Pull(ctx context.Context, accountID uuid.UUID, since string) (
 		return page, nil
 	}
 
+	// The query also returns writes made since latest was read. Without them, a page would lack a record rewritten
+	// meanwhile, such as the document into which a deleted one has merged.
 	rows, _ := s.pool.Query(ctx, `
 		SELECT collection, id, updated_at, deleted, data, sequence FROM sync_records
-		WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence LIMIT $4`,
-		accountID, position.sequence, latest.sequence, maxPageRecords)
+		WHERE user_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3`,
+		accountID, position.sequence, maxPageRecords)
 	defer rows.Close()
 	for byteCount := 0; !page.HasMore && rows.Next(); {
 		record, err := scanRecord(rows, &position.sequence)
@@ -50,7 +52,7 @@ func (s *Service) Pull(ctx context.Context, accountID uuid.UUID, since string) (
 		byteCount += len(record.Data)
 		page.HasMore = len(page.Records) == maxPageRecords || byteCount >= maxPageBytes
 	}
-	if page.HasMore {
+	if page.HasMore || position.sequence > latest.sequence {
 		page.Cursor = position.String()
 	}
 	return page, rows.Err()

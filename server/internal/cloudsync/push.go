@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -12,33 +11,7 @@ import (
 	"pagelark/server/internal/apperr"
 )
 
-const (
-	maxRecordBytes = 256 << 10
-	// maxClockError is how far ahead a corrected device clock may be. A later updatedAt is clamped.
-	maxClockError = 5 * time.Second
-)
-
-// UpsertSQL applies last-write-wins to a batch; a tie goes to the delete, then to the higher device id. A clamped
-// write counts as made on arrival, so it wins, unless it repeats the stored one. The statement returns the sequence
-// number of each record that it stored unchanged.
-const UpsertSQL = `
-	WITH written AS (
-		INSERT INTO sync_records AS stored
-			(user_id, device_id, collection, id, sequence, updated_at, claimed_at, deleted, data)
-		SELECT $1, $2, collection, id, $3 + ordinal, updated_at, claimed_at, deleted, data
-		FROM unnest($4::text[], $5::text[], $6::bigint[], $7::bigint[], $8::boolean[], $9::text[])
-			WITH ORDINALITY AS batch (collection, id, updated_at, claimed_at, deleted, data, ordinal)
-		ON CONFLICT (user_id, collection, id) DO UPDATE SET
-			updated_at = CASE WHEN excluded.updated_at = excluded.claimed_at THEN excluded.updated_at
-				ELSE greatest(excluded.updated_at, stored.updated_at + 1) END,
-			sequence = excluded.sequence, claimed_at = excluded.claimed_at, deleted = excluded.deleted,
-			device_id = excluded.device_id, data = excluded.data
-		WHERE CASE WHEN excluded.updated_at = excluded.claimed_at
-			THEN (excluded.updated_at, excluded.deleted, excluded.device_id)
-				> (stored.updated_at, stored.deleted, stored.device_id)
-			ELSE (excluded.device_id, excluded.claimed_at) <> (stored.device_id, stored.claimed_at) END
-		RETURNING sequence, updated_at, claimed_at)
-	SELECT coalesce(array_agg(sequence) FILTER (WHERE updated_at = claimed_at), '{}'), count(*) FROM written`
+const maxRecordBytes = 256 << 10
 
 // PushResult is the outcome of a push.
 type PushResult struct {
@@ -68,9 +41,13 @@ func (s *Service) Push(ctx context.Context, accountID uuid.UUID, deviceID string
 		var (
 			storedSequences []int64
 			writtenCount    int
+			byteChange      int64
 		)
 		arguments := BuildUpsertArguments(accountID, deviceID, previous.sequence, records, s.clock.Now())
-		if err := tx.QueryRow(ctx, UpsertSQL, arguments...).Scan(&storedSequences, &writtenCount); err != nil {
+		if err := tx.QueryRow(ctx, UpsertSQL, arguments...).Scan(&storedSequences, &writtenCount, &byteChange); err != nil {
+			return err
+		}
+		if err := s.addRecordBytes(ctx, tx, accountID, byteChange); err != nil {
 			return err
 		}
 		isStored := make([]bool, len(records))
@@ -95,19 +72,18 @@ func (s *Service) Push(ctx context.Context, accountID uuid.UUID, deviceID string
 	return result, nil
 }
 
-// BuildUpsertArguments returns the arguments of UpsertSQL. Records are numbered from previousSequence + 1.
-func BuildUpsertArguments(accountID uuid.UUID, deviceID string, previousSequence int64, records []Record, now time.Time) []any {
-	count := len(records)
-	collections, ids, data := make([]string, count), make([]string, count), make([]string, count)
-	updatedAts, claimedAts, deleted := make([]int64, count), make([]int64, count), make([]bool, count)
-	for index, record := range records {
-		collections[index], ids[index], data[index] = record.Collection, record.ID, record.Data
-		updatedAts[index], claimedAts[index], deleted[index] = record.UpdatedAt, record.UpdatedAt, record.Deleted
-		if record.UpdatedAt > now.Add(maxClockError).UnixMilli() {
-			updatedAts[index] = now.UnixMilli()
-		}
+// addRecordBytes refuses only growth, so that an account at its quota can still delete.
+func (s *Service) addRecordBytes(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, byteChange int64) error {
+	if byteChange == 0 {
+		return nil
 	}
-	return []any{accountID, deviceID, previousSequence, collections, ids, updatedAts, claimedAts, deleted, data}
+	var totalBytes int64
+	err := tx.QueryRow(ctx, `UPDATE users SET record_bytes = record_bytes + $2 WHERE id = $1 RETURNING record_bytes`,
+		accountID, byteChange).Scan(&totalBytes)
+	if err == nil && byteChange > 0 && totalBytes > s.config.MaxAccountRecordBytes {
+		return apperr.New(apperr.QuotaExceeded, "an account's records are limited to %d bytes", s.config.MaxAccountRecordBytes)
+	}
+	return err
 }
 
 func validateBatch(records []Record) error {

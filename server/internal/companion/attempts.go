@@ -21,49 +21,74 @@ const (
 	// requestRetention is how long a request's ID stays bound to it.
 	requestRetention   = 24 * time.Hour
 	transactionTimeout = 4 * time.Second
+	// reservationLifetime exceeds the operation's 25 seconds and its last transaction. It refunds an attempt whose
+	// process died.
+	reservationLifetime = 35 * time.Second
 )
 
 var allowanceKinds = map[Kind]allowance.Kind{Question: allowance.AIMessages, Summary: allowance.AISummaries}
 
-// beginAttempt records an attempt at request. It reserves the allowance unless an earlier attempt still holds it.
-func (s *Service) beginAttempt(ctx context.Context, caller allowance.Caller, request Request) error {
-	return s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
-		now := s.clock.Now()
-		_, err := tx.Exec(ctx, `DELETE FROM ai_requests WHERE user_id = $1 AND created_at <= $2`, caller.UserID, now.Add(-requestRetention))
-		if err != nil {
-			return fmt.Errorf("delete expired AI requests: %w", err)
+// beginAttempt records an attempt at request, and returns its reservation. That is a new one unless an earlier attempt's
+// still counts.
+func (s *Service) beginAttempt(ctx context.Context, caller allowance.Caller, request Request) (reservationID uuid.UUID, err error) {
+	err = s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+		if reservationID, err = s.countAttempt(ctx, tx, caller.UserID, request); err != nil {
+			return err
 		}
-		var isReserved bool
-		err = tx.QueryRow(ctx, `
-			INSERT INTO ai_requests AS stored (user_id, request_id, request_hash, attempt_count, failure_count, created_at)
-			VALUES ($1, $2, $3, 1, 0, $4)
-			ON CONFLICT (user_id, request_id) DO UPDATE SET attempt_count = stored.attempt_count + 1
-			WHERE stored.request_hash = $3 AND stored.attempt_count < $5
-			RETURNING failure_count < attempt_count - 1`,
-			caller.UserID, request.ID, hashRequest(request), now, maxAttemptCount).Scan(&isReserved)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return apperr.New(apperr.Conflict, "requestId %s belongs to another request, or has already been retried", request.ID)
+		expiresAt := s.clock.Now().Add(reservationLifetime)
+		isReserved, err := s.allowances.ExtendReservation(ctx, tx, reservationID, expiresAt)
+		if err == nil && !isReserved {
+			reservationID, err = s.reserveAllowance(ctx, tx, caller, request, expiresAt)
 		}
 		if err != nil {
-			return fmt.Errorf("record AI request %s: %w", request.ID, err)
-		}
-		if !isReserved {
-			if err := s.reserveAllowance(ctx, tx, caller, request); err != nil {
-				return err
-			}
+			return err
 		}
 		return s.allowances.SpendGuestBudget(ctx, tx, caller)
 	})
+	return reservationID, err
 }
 
-func (s *Service) reserveAllowance(ctx context.Context, tx pgx.Tx, caller allowance.Caller, request Request) error {
-	reservationID, err := s.allowances.Reserve(ctx, tx, caller, allowanceKinds[request.Prompt.Kind])
+// countAttempt binds the request's ID to its content, and returns the reservation of an earlier attempt, or uuid.Nil.
+func (s *Service) countAttempt(ctx context.Context, tx pgx.Tx, userID uuid.UUID, request Request) (uuid.UUID, error) {
+	now := s.clock.Now()
+	_, err := tx.Exec(ctx, `DELETE FROM ai_requests WHERE user_id = $1 AND request_id = $2 AND created_at <= $3`,
+		userID, request.ID, now.Add(-requestRetention))
 	if err != nil {
-		return err
+		return uuid.Nil, fmt.Errorf("delete expired AI request %s: %w", request.ID, err)
+	}
+	var reservationID uuid.NullUUID
+	err = tx.QueryRow(ctx, `
+		INSERT INTO ai_requests AS stored (user_id, request_id, request_hash, attempt_count, failure_count, created_at)
+		VALUES ($1, $2, $3, 1, 0, $4)
+		ON CONFLICT (user_id, request_id) DO UPDATE SET attempt_count = stored.attempt_count + 1
+		WHERE stored.request_hash = $3 AND stored.attempt_count < $5
+		RETURNING reservation_id`, userID, request.ID, hashRequest(request), now, maxAttemptCount).Scan(&reservationID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return uuid.Nil, apperr.New(apperr.Conflict, "requestId %s belongs to another request, or has already been retried", request.ID)
+	}
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("record AI request %s: %w", request.ID, err)
+	}
+	return reservationID.UUID, nil
+}
+
+func (s *Service) reserveAllowance(
+	ctx context.Context, tx pgx.Tx, caller allowance.Caller, request Request, expiresAt time.Time,
+) (uuid.UUID, error) {
+	reservationID, err := s.allowances.ReserveUntil(ctx, tx, caller, allowanceKinds[request.Prompt.Kind], expiresAt)
+	if err != nil {
+		return uuid.Nil, err
 	}
 	_, err = tx.Exec(ctx, `UPDATE ai_requests SET reservation_id = $3 WHERE user_id = $1 AND request_id = $2`,
 		caller.UserID, request.ID, reservationID)
-	return err
+	return reservationID, err
+}
+
+// completeAttempt makes the charge for an answer permanent.
+func (s *Service) completeAttempt(ctx context.Context, reservationID uuid.UUID) error {
+	return s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+		return allowance.ConfirmReservation(ctx, tx, reservationID)
+	})
 }
 
 // failAttempt refunds the allowance once every attempt at the request has failed. An attempt that is still running, or
@@ -80,6 +105,12 @@ func (s *Service) failAttempt(ctx context.Context, userID, requestID uuid.UUID) 
 		}
 		return allowance.Refund(ctx, tx, reservationID)
 	})
+}
+
+// DeleteExpiredRequests removes the requests whose IDs are no longer bound to them.
+func (s *Service) DeleteExpiredRequests(ctx context.Context) error {
+	_, err := s.pool.Exec(ctx, `DELETE FROM ai_requests WHERE created_at <= $1`, s.clock.Now().Add(-requestRetention))
+	return err
 }
 
 // runTransaction ignores the request's cancellation, which would leave the outcome of a commit unknown.

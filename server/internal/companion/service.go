@@ -47,16 +47,20 @@ func (s *Service) Answer(ctx context.Context, caller allowance.Caller, request R
 	if err := validatePrompt(request.Prompt); err != nil {
 		return Answer{}, err
 	}
-	if err := s.beginAttempt(ctx, caller, request); err != nil {
+	reservationID, err := s.beginAttempt(ctx, caller, request)
+	if err != nil {
 		return Answer{}, err
 	}
 	isCharged := false
 	defer func() {
+		var err error
 		if isCharged {
-			return
+			err = s.completeAttempt(ctx, reservationID)
+		} else {
+			err = s.failAttempt(ctx, caller.UserID, request.ID)
 		}
-		if err := s.failAttempt(ctx, caller.UserID, request.ID); err != nil {
-			s.logger.ErrorContext(ctx, "AI refund failed", "request_id", request.ID, "error", err)
+		if err != nil {
+			s.logger.ErrorContext(ctx, "AI reservation is left to expire", "request_id", request.ID, "error", err)
 		}
 	}()
 	answer, err := s.engine.Answer(ctx, request.Prompt)

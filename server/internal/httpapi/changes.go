@@ -67,8 +67,7 @@ func (s changeSocket) sendChange(ctx context.Context, connection *websocket.Conn
 	if err := connection.Write(ctx, websocket.MessageText, []byte(changeMessage)); err != nil {
 		return err
 	}
-	_, _, err := s.handlers.Accounts.Authenticate(ctx, getBearerToken(s.request))
-	return err
+	return s.handlers.Accounts.CheckToken(ctx, getBearerToken(s.request))
 }
 
 func sendPing(ctx context.Context, connection *websocket.Conn) error {

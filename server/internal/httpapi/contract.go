@@ -69,7 +69,7 @@ func parseOperation(definition openapi3.Operation) (Operation, error) {
 		Access:       access,
 		timeout:      defaultTimeout,
 		maxBodyBytes: defaultMaxBodyBytes,
-		isUpload:     definition.RequestBody != nil && definition.RequestBody.Value.Content["application/octet-stream"] != nil,
+		isUpload:     definition.RequestBody != nil && definition.RequestBody.Value.Content[binaryContentType] != nil,
 	}
 	if seconds, ok := definition.Extensions["x-timeout-seconds"].(float64); ok {
 		operation.timeout = time.Duration(seconds) * time.Second

@@ -83,7 +83,8 @@ func TestFiles(t *testing.T) {
 		cursor := client.Push("a", newDocumentDelete(time.Second)).Cursor
 		require.Equal(t, apperr.NotFound, downloadPDF(client).GetErrorCode())
 		require.Zero(t, countBlobs(t, server, client))
-		require.True(t, client.Pull(cursor).Records[0].Deleted)
+		expected := cloudsync.Record{Collection: "file", ID: "d1:pdf", UpdatedAt: apitest.StartTime.UnixMilli(), Deleted: true}
+		require.Equal(t, []cloudsync.Record{expected}, client.Pull(cursor).Records)
 	})
 	t.Run("deleting a document frees its quota", func(t *testing.T) {
 		client := newAccountWithPDF(t, server)

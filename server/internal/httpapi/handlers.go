@@ -21,33 +21,19 @@ import (
 
 // Handlers implements every operation of the contract by calling the subject packages.
 type Handlers struct {
-	Pool    *pgxpool.Pool
-	Clock   clock.Clock
-	Logger  *slog.Logger
-	Limiter *ratelimit.Limiter
-
-	// Accounts
-	Accounts *account.Service
-	Mailer   mail.Sender
-
-	// Sync
-	Sync    *cloudsync.Service
-	Changes *cloudsync.Notifier
-
-	// Allowances and rewards
+	Pool       *pgxpool.Pool
+	Clock      clock.Clock
+	Logger     *slog.Logger
+	Limiter    *ratelimit.Limiter
+	Accounts   *account.Service
+	Mailer     mail.Sender
+	Sync       *cloudsync.Service
+	Changes    *cloudsync.Notifier
 	Allowances *allowance.Service
 	Rewards    *reward.Service
 	AdCatalog  *reward.Catalog
-
-	// Articles
-	Articles *article.Service
-
-	// Companion
-	Companion *companion.Service
-
-	// Billing
-	Billing *billing.Service
-
-	// Voices
-	Voices *voice.Catalog
+	Articles   *article.Service
+	Companion  *companion.Service
+	Billing    *billing.Service
+	Voices     *voice.Catalog
 }

@@ -15,7 +15,6 @@ import (
 	"pagelark/server/internal/app"
 	"pagelark/server/internal/apperr"
 	"pagelark/server/internal/httpapi"
-	"pagelark/server/internal/reward"
 )
 
 func requestOffer(client *apitest.Client, kind string) apitest.Response {
@@ -90,13 +89,13 @@ func TestRetryAfterExpiryReturnsTheSameGrant(t *testing.T) {
 	server, guest, token := startOffer(t, time.Minute)
 	expected := apitest.Decode[httpapi.Redemption](t, redeemToken(guest, token)).Grant
 	server.Clock.Advance(2 * time.Hour)
-	require.NoError(t, reward.Sweep(t.Context(), server.Pool, server.Clock.Now()))
+	require.NoError(t, server.Handlers.Rewards.DeleteExpiredTokens(t.Context()))
 	require.Equal(t, expected, apitest.Decode[httpapi.Redemption](t, redeemToken(guest, token)).Grant)
 }
 
-func TestSweepRemovesExpiredRewardTokens(t *testing.T) {
+func TestExpiredRewardTokensAreDeleted(t *testing.T) {
 	server, _, _ := startOffer(t, 26*time.Hour)
-	require.NoError(t, reward.Sweep(t.Context(), server.Pool, server.Clock.Now()))
+	require.NoError(t, server.Handlers.Rewards.DeleteExpiredTokens(t.Context()))
 	var tokenCount int
 	require.NoError(t, server.Pool.QueryRow(t.Context(), `SELECT count(*) FROM reward_tokens`).Scan(&tokenCount))
 	require.Zero(t, tokenCount)

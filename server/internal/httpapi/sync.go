@@ -2,9 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"net/http"
-	"os"
-	"time"
 
 	"pagelark/server/internal/cloudsync"
 )
@@ -47,19 +44,5 @@ func (h *Handlers) DownloadFile(ctx context.Context, request DownloadFileRequest
 	if err != nil {
 		return nil, err
 	}
-	return syncedFileResponse{request: getHTTPRequest(ctx), file: file, sha256: stored.SHA256}, nil
-}
-
-type syncedFileResponse struct {
-	request *http.Request
-	file    *os.File
-	sha256  string
-}
-
-func (r syncedFileResponse) VisitDownloadFileResponse(w http.ResponseWriter) error {
-	defer r.file.Close()
-	w.Header().Set("Content-Type", "application/octet-stream")
-	w.Header().Set("ETag", `"`+r.sha256+`"`)
-	http.ServeContent(w, r.request, "", time.Time{}, r.file)
-	return nil
+	return fileResponse{request: getHTTPRequest(ctx), file: file, sha256: stored.SHA256, contentType: binaryContentType}, nil
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"pagelark/server/internal/apitest"
+	"pagelark/server/internal/app"
 	"pagelark/server/internal/apperr"
 	"pagelark/server/internal/cloudsync"
 	"pagelark/server/internal/httpapi"
@@ -20,7 +21,9 @@ import (
 func newVersion(text string, offset time.Duration, deleted bool) cloudsync.Record {
 	record := apitest.NewRecord("highlight", "h1", text)
 	record.UpdatedAt += offset.Milliseconds()
-	record.Deleted = deleted
+	if deleted {
+		record.Deleted, record.Data = true, ""
+	}
 	return record
 }
 
@@ -88,6 +91,13 @@ func TestPush(t *testing.T) {
 		actual := client.Push("a", newHighlights(3, "")...)
 		require.Equal(t, []string{before, client.Pull("").Cursor}, []string{actual.PreviousCursor, actual.Cursor})
 	})
+	t.Run("stores no field of a deleted record", func(t *testing.T) {
+		client, deletion := server.NewAccount(), newVersion("private note", time.Second, false)
+		client.Push("a", newVersion("private note", 0, false))
+		deletion.Deleted = true
+		client.Push("a", deletion)
+		require.Equal(t, []cloudsync.Record{newVersion("", time.Second, true)}, client.Pull("").Records)
+	})
 	t.Run("keeps a NUL and an unpaired surrogate", func(t *testing.T) {
 		client, record := server.NewAccount(), newVersion("", 0, false)
 		record.Data = `{"text":"a\u0000b\ud83d'; --"}`
@@ -116,6 +126,37 @@ func TestPushRefusesAnInvalidBatchWhole(t *testing.T) {
 			require.Empty(t, client.Pull("").Records)
 		})
 	}
+}
+
+func TestRecordQuota(t *testing.T) {
+	server := apitest.StartServer(t, func(config *app.Config, _ *app.Dependencies) { config.Sync.MaxAccountRecordBytes = 1000 })
+	sendPush := func(client *apitest.Client, records ...cloudsync.Record) apperr.Code {
+		return client.Send(http.MethodPost, "/sync/push", httpapi.PushRequest{DeviceID: "a", Records: records}).GetErrorCode()
+	}
+	longText := strings.Repeat("x", 700)
+
+	t.Run("limits the number of records", func(t *testing.T) {
+		client := server.NewAccount()
+		client.Push("a", newHighlights(3, "")...)
+		require.Equal(t, apperr.QuotaExceeded, sendPush(client, newHighlights(4, "")...))
+		require.Len(t, client.Pull("").Records, 3)
+	})
+	t.Run("limits the growth of a record", func(t *testing.T) {
+		client := server.NewAccount()
+		client.Push("a", newVersion(longText, 0, false))
+		require.Equal(t, apperr.QuotaExceeded, sendPush(client, newVersion(longText+longText, time.Second, false)))
+	})
+	t.Run("counts a rewritten record once", func(t *testing.T) {
+		client := server.NewAccount()
+		client.Push("a", newVersion(longText, 0, false))
+		require.Empty(t, sendPush(client, newVersion(longText, time.Second, false)))
+	})
+	t.Run("is freed by a delete", func(t *testing.T) {
+		client := server.NewAccount()
+		client.Push("a", newVersion(longText, 0, false))
+		client.Push("a", newVersion("", time.Second, true))
+		require.Empty(t, sendPush(client, newHighlights(2, "")...))
+	})
 }
 
 func TestPull(t *testing.T) {
@@ -173,4 +214,26 @@ func TestConcurrentPushesNeverLetAPullSkipARecord(t *testing.T) {
 	}
 
 	require.Len(t, pulled, deviceCount*pushesPerDevice)
+}
+
+func TestAPullIncludesARecordThatIsRewrittenWhileItRuns(t *testing.T) {
+	server := apitest.StartServer(t)
+	client := server.NewAccount()
+	client.Push("a", newHighlights(2, "")...)
+	tx, err := server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	// The lock stops the pull after it has read the account's latest cursor.
+	_, err = tx.Exec(t.Context(), `
+		LOCK sync_records; UPDATE users SET sync_sequence = 3; UPDATE sync_records SET sequence = 3 WHERE sequence = 1`)
+	require.NoError(t, err)
+	var page httpapi.PullPage
+	var pull sync.WaitGroup
+	pull.Go(func() { page = client.Pull("") })
+	server.WaitForBlockedBackend()
+
+	require.NoError(t, tx.Commit(t.Context()))
+	pull.Wait()
+
+	require.Len(t, page.Records, 2)
+	require.Empty(t, client.Pull(page.Cursor).Records)
 }

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"fmt"
-	"net/http"
 	"os"
 	"time"
 
@@ -41,7 +40,7 @@ func (h *Handlers) DownloadVoice(ctx context.Context, request DownloadVoiceReque
 	if err != nil {
 		return nil, err
 	}
-	return h.authorizeVoiceDownload(ctx, entry.File)
+	return h.openPremiumFile(ctx, entry.File)
 }
 
 // GetVoiceSample implements GET /voices/{voiceId}/sample.
@@ -53,7 +52,7 @@ func (h *Handlers) GetVoiceSample(ctx context.Context, request GetVoiceSampleReq
 	if entry.Sample == nil {
 		return nil, apperr.New(apperr.NotFound, "voice %q has no sample", entry.ID)
 	}
-	return &voiceFileResponse{request: getHTTPRequest(ctx), file: *entry.Sample, contentType: "audio/wav"}, nil
+	return openVoiceFile(ctx, *entry.Sample, "audio/wav")
 }
 
 // DownloadVoiceEngine implements GET /voice-engines/{engine}/file.
@@ -62,47 +61,28 @@ func (h *Handlers) DownloadVoiceEngine(ctx context.Context, request DownloadVoic
 	if err != nil {
 		return nil, err
 	}
-	return h.authorizeVoiceDownload(ctx, file)
+	return h.openPremiumFile(ctx, file)
 }
 
-func (h *Handlers) authorizeVoiceDownload(ctx context.Context, file voice.File) (*voiceFileResponse, error) {
+func (h *Handlers) openPremiumFile(ctx context.Context, file voice.File) (fileResponse, error) {
 	userID := getUser(ctx).ID
 	entitlement, err := allowance.ReadEntitlement(ctx, h.Pool, userID, h.Clock.Now())
 	if err != nil {
-		return nil, err
+		return fileResponse{}, err
 	}
 	if entitlement.Tier != allowance.Premium {
-		return nil, apperr.New(apperr.PremiumRequired, "voice downloads need Premium")
+		return fileResponse{}, apperr.New(apperr.PremiumRequired, "voice downloads need Premium")
 	}
 	if err := h.Limiter.CountRequest(ctx, voiceDownloadRule, userID.String()); err != nil {
-		return nil, err
+		return fileResponse{}, err
 	}
-	return &voiceFileResponse{request: getHTTPRequest(ctx), file: file, contentType: "application/octet-stream"}, nil
+	return openVoiceFile(ctx, file, binaryContentType)
 }
 
-// voiceFileResponse serves a file with ranges.
-type voiceFileResponse struct {
-	request     *http.Request
-	file        voice.File
-	contentType string
-}
-
-func (response *voiceFileResponse) VisitDownloadVoiceResponse(w http.ResponseWriter) error {
-	content, err := os.Open(response.file.Path)
+func openVoiceFile(ctx context.Context, file voice.File, contentType string) (fileResponse, error) {
+	content, err := os.Open(file.Path)
 	if err != nil {
-		return fmt.Errorf("open voice file: %w", err)
+		return fileResponse{}, fmt.Errorf("open voice file: %w", err)
 	}
-	defer content.Close()
-	w.Header().Set("Content-Type", response.contentType)
-	w.Header().Set("ETag", `"`+response.file.SHA256+`"`)
-	http.ServeContent(w, response.request, "", time.Time{}, content)
-	return nil
-}
-
-func (response *voiceFileResponse) VisitDownloadVoiceEngineResponse(w http.ResponseWriter) error {
-	return response.VisitDownloadVoiceResponse(w)
-}
-
-func (response *voiceFileResponse) VisitGetVoiceSampleResponse(w http.ResponseWriter) error {
-	return response.VisitDownloadVoiceResponse(w)
+	return fileResponse{request: getHTTPRequest(ctx), file: content, sha256: file.SHA256, contentType: contentType}, nil
 }

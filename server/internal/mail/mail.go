@@ -68,5 +68,10 @@ func (s *smtpSender) Send(ctx context.Context, message Message) error {
 	}
 	mail.Subject(message.Subject)
 	mail.SetBodyString(gomail.TypeTextPlain, message.Text)
-	return s.client.DialAndSendWithContext(ctx, mail)
+	err := s.client.DialAndSendWithContext(ctx, mail)
+	// The text of a SendError names the recipient, which the log must not hold.
+	if refusal, ok := errors.AsType[*gomail.SendError](err); ok {
+		return fmt.Errorf("%s: SMTP status %d", refusal.Reason, refusal.ErrorCode())
+	}
+	return err
 }

@@ -37,6 +37,8 @@ func serveSMTP(connection *textproto.Conn, received chan<- string) {
 			return
 		case command == "QUIT":
 			reply = "221 closing"
+		case command == "RCPT TO:<unknown@example.org>":
+			reply = "550 unknown@example.org has no mailbox"
 		case command == "DATA":
 			_ = connection.PrintfLine("354 send the message")
 			lines, _ := connection.ReadDotLines()
@@ -65,4 +67,14 @@ func TestSendRefusesAServerWithoutTLS(t *testing.T) {
 
 	require.ErrorContains(t, sender.Send(t.Context(), message), "STARTTLS")
 	require.Empty(t, received)
+}
+
+func TestARefusalIsReportedWithoutTheRecipient(t *testing.T) {
+	config, _ := startSMTPServer(t)
+	sender, err := mail.NewSender(config, gomail.WithTLSPolicy(gomail.NoTLS))
+	require.NoError(t, err)
+
+	err = sender.Send(t.Context(), mail.Message{To: "unknown@example.org"})
+
+	require.EqualError(t, err, "sending SMTP RCPT TO command: SMTP status 550")
 }

@@ -12,6 +12,9 @@ import (
 	"pagelark/server/internal/database"
 )
 
+// retention bounds how long the server keeps a reported answer, which can quote the user's document.
+const retention = 90 * 24 * time.Hour
+
 // Report is one complaint. Content is a creative's id or the text of an answer.
 type Report struct {
 	UserID    uuid.UUID
@@ -32,4 +35,10 @@ func Insert(ctx context.Context, db database.Querier, report Report) error {
 		return fmt.Errorf("store %s report of user %s: %w", report.Kind, report.UserID, err)
 	}
 	return nil
+}
+
+// DeleteOld removes the reports that are older than retention at now.
+func DeleteOld(ctx context.Context, db database.Querier, now time.Time) error {
+	_, err := db.Exec(ctx, `DELETE FROM reports WHERE created_at <= $1`, now.Add(-retention))
+	return err
 }

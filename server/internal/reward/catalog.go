@@ -1,8 +1,6 @@
 package reward
 
 import (
-	"bytes"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -13,6 +11,8 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"pagelark/server/internal/manifest"
 )
 
 // maxImageBytes bounds what a phone downloads for one ad.
@@ -49,22 +49,16 @@ type Catalog struct {
 // built-in Premium promotion. An invalid creative is an error, so that it is noticed at start-up.
 func LoadCatalog(directory string) (*Catalog, error) {
 	var creatives []Creative
-	if directory != "" {
-		entries, err := os.ReadDir(directory)
-		if err != nil {
-			return nil, fmt.Errorf("read ad directory: %w", err)
+	err := manifest.ForEach(directory, func(id string, creative Creative) (err error) {
+		if err = validateCreative(creative); err == nil && creative.ImageName != "" {
+			creative.Image, err = loadImage(os.DirFS(directory), creative.ImageName)
 		}
-		for _, entry := range entries {
-			id, isJSON := strings.CutSuffix(entry.Name(), ".json")
-			if !isJSON || strings.HasPrefix(id, ".") {
-				continue
-			}
-			creative, err := loadCreative(os.DirFS(directory), id)
-			if err != nil {
-				return nil, fmt.Errorf("ad creative %s in %s: %w", entry.Name(), directory, err)
-			}
-			creatives = append(creatives, creative)
-		}
+		creative.ID = id
+		creatives = append(creatives, creative)
+		return err
+	})
+	if err != nil {
+		return nil, fmt.Errorf("AD_DIRECTORY: %w", err)
 	}
 	if len(creatives) == 0 {
 		creatives = []Creative{premiumPromotion}
@@ -87,30 +81,14 @@ func (c *Catalog) FindImage(creativeID string) []byte {
 	return nil
 }
 
-func loadCreative(directory fs.FS, id string) (Creative, error) {
-	content, err := fs.ReadFile(directory, id+".json")
-	if err != nil {
-		return Creative{}, err
-	}
-	creative := Creative{ID: id}
-	// Some editors start a UTF-8 file with a byte order mark, which encoding/json rejects.
-	decoder := json.NewDecoder(bytes.NewReader(bytes.TrimPrefix(content, []byte("\uFEFF"))))
-	decoder.DisallowUnknownFields()
-	if err := decoder.Decode(&creative); err != nil {
-		return Creative{}, err
-	}
-	err = errors.Join(
+func validateCreative(creative Creative) error {
+	return errors.Join(
 		checkLength("advertiser", creative.Advertiser, 40),
 		checkLength("headline", creative.Headline, 60),
 		checkLength("body", creative.Body, 160),
 		checkLength("action", creative.Action, 24),
 		checkURL(creative.URL),
 	)
-	if err != nil || creative.ImageName == "" {
-		return creative, err
-	}
-	creative.Image, err = loadImage(directory, creative.ImageName)
-	return creative, err
 }
 
 func checkLength(field, value string, maxLength int) error {

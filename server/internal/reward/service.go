@@ -15,7 +15,6 @@ import (
 	"pagelark/server/internal/allowance"
 	"pagelark/server/internal/apperr"
 	"pagelark/server/internal/clock"
-	"pagelark/server/internal/database"
 )
 
 // AdDuration is how long a rewarded ad must be on screen.
@@ -133,11 +132,8 @@ func (s *Service) redeemOnce(
 	return grantID, err
 }
 
-// Sweep removes expired reward tokens, and the daily usage and grants of past days.
-func Sweep(ctx context.Context, db database.Querier, now time.Time) error {
-	_, err := db.Exec(ctx, `DELETE FROM reward_tokens WHERE expires_at < $1`, now.Add(-expiredTokenRetention))
-	if err != nil {
-		return fmt.Errorf("delete expired reward tokens: %w", err)
-	}
-	return allowance.DeletePastDays(ctx, db, now)
+// DeleteExpiredTokens removes the tokens that can no longer be redeemed or retried.
+func (s *Service) DeleteExpiredTokens(ctx context.Context) error {
+	_, err := s.pool.Exec(ctx, `DELETE FROM reward_tokens WHERE expires_at < $1`, s.clock.Now().Add(-expiredTokenRetention))
+	return err
 }

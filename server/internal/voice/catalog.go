@@ -2,21 +2,19 @@
 package voice
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"encoding/hex"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"os"
 	"path/filepath"
 	"regexp"
-	"strings"
 
 	"golang.org/x/text/language"
 
 	"pagelark/server/internal/apperr"
+	"pagelark/server/internal/manifest"
 )
 
 // identifierPattern restricts voice ids and engine names, which become parts of URLs and of file names on phones.
@@ -64,21 +62,11 @@ type Catalog struct {
 // LoadCatalog reads and hashes every voice. A faulty voice is an error, so that the server does not start with it.
 func LoadCatalog(config Config) (*Catalog, error) {
 	catalog := &Catalog{engines: map[string]File{}}
-	if config.Directory == "" {
-		return catalog, nil
-	}
-	entries, err := os.ReadDir(config.Directory)
+	err := manifest.ForEach(config.Directory, func(voiceID string, description Manifest) error {
+		return catalog.addVoice(config.Directory, voiceID, description)
+	})
 	if err != nil {
 		return nil, fmt.Errorf("VOICE_DIRECTORY: %w", err)
-	}
-	for _, entry := range entries {
-		voiceID, isManifest := strings.CutSuffix(entry.Name(), ".json")
-		if !isManifest || strings.HasPrefix(voiceID, ".") {
-			continue
-		}
-		if err := catalog.addVoice(config.Directory, voiceID); err != nil {
-			return nil, fmt.Errorf("VOICE_DIRECTORY: %s: %w", entry.Name(), err)
-		}
 	}
 	return catalog, nil
 }
@@ -102,24 +90,23 @@ func (c *Catalog) FindEngineFile(engine string) (File, error) {
 	return file, nil
 }
 
-func (c *Catalog) addVoice(directory, voiceID string) error {
+func (c *Catalog) addVoice(directory, voiceID string, description Manifest) error {
 	if !identifierPattern.MatchString(voiceID) {
 		return fmt.Errorf("id %q does not match %s", voiceID, identifierPattern)
 	}
-	manifest, err := readManifest(filepath.Join(directory, voiceID+".json"))
-	if err != nil {
+	if err := description.normalize(); err != nil {
 		return err
 	}
 	file, err := hashFile(filepath.Join(directory, voiceID+".voice"))
 	if err != nil {
 		return err
 	}
-	if _, isLoaded := c.engines[manifest.Engine]; !isLoaded {
-		if c.engines[manifest.Engine], err = hashFile(filepath.Join(directory, "engines", manifest.Engine+".wasm")); err != nil {
+	if _, isLoaded := c.engines[description.Engine]; !isLoaded {
+		if c.engines[description.Engine], err = hashFile(filepath.Join(directory, "engines", description.Engine+".wasm")); err != nil {
 			return err
 		}
 	}
-	voice := Voice{Manifest: manifest, ID: voiceID, File: file}
+	voice := Voice{Manifest: description, ID: voiceID, File: file}
 	if sample, err := hashFile(filepath.Join(directory, voiceID+".wav")); err == nil {
 		voice.Sample = &sample
 	} else if !errors.Is(err, os.ErrNotExist) {
@@ -129,30 +116,20 @@ func (c *Catalog) addVoice(directory, voiceID string) error {
 	return nil
 }
 
-func readManifest(path string) (Manifest, error) {
-	content, err := os.ReadFile(path)
+// normalize validates the fields, and puts Language in its canonical form.
+func (m *Manifest) normalize() error {
+	if m.Name == "" || m.Licence == "" {
+		return errors.New("name and licence are required")
+	}
+	if !identifierPattern.MatchString(m.Engine) {
+		return fmt.Errorf("engine %q does not match %s", m.Engine, identifierPattern)
+	}
+	tag, err := language.Parse(m.Language)
 	if err != nil {
-		return Manifest{}, err
+		return fmt.Errorf("language %q is not a BCP 47 tag", m.Language)
 	}
-	var manifest Manifest
-	// Some editors start a UTF-8 file with a byte order mark.
-	decoder := json.NewDecoder(bytes.NewReader(bytes.TrimPrefix(content, []byte("\ufeff"))))
-	decoder.DisallowUnknownFields()
-	if err := decoder.Decode(&manifest); err != nil {
-		return Manifest{}, err
-	}
-	if manifest.Name == "" || manifest.Licence == "" {
-		return Manifest{}, errors.New("name and licence are required")
-	}
-	if !identifierPattern.MatchString(manifest.Engine) {
-		return Manifest{}, fmt.Errorf("engine %q does not match %s", manifest.Engine, identifierPattern)
-	}
-	tag, err := language.Parse(manifest.Language)
-	if err != nil {
-		return Manifest{}, fmt.Errorf("language %q is not a BCP 47 tag", manifest.Language)
-	}
-	manifest.Language = tag.String()
-	return manifest, nil
+	m.Language = tag.String()
+	return nil
 }
 
 func hashFile(path string) (File, error) {

@@ -2,7 +2,14 @@ import type { SyncedRecord } from '../../domain/records';
 import { applyCloudFileRecords } from './cloudFiles';
 import { SYNCED_COLLECTIONS, type SyncedCollection } from './collections';
 import type { QueuedRecord } from './queue';
-import { decodeRecord, type WireRecord } from './wireRecords';
+import { decodeLiveRecord, type WireRecord } from './wireRecords';
+
+/** A delete has no fields, so it marks this device's copy, and means nothing to a device without one. */
+function decodeRecord({ schema, table }: SyncedCollection, wireRecord: WireRecord): SyncedRecord | undefined {
+  if (!wireRecord.deleted) return decodeLiveRecord(schema, wireRecord);
+  const stored = table.getStored(wireRecord.id);
+  return stored && { ...stored, updatedAt: wireRecord.updatedAt, deleted: true, isDirty: false };
+}
 
 function listDocumentIds(collection: SyncedCollection, records: SyncedRecord[]): string[] {
   return records.flatMap((record) => collection.getDocumentId(record) ?? []);
@@ -18,7 +25,7 @@ export async function applyPulledRecords(wireRecords: readonly WireRecord[]): Pr
   for (const collection of SYNCED_COLLECTIONS) {
     const records = wireRecords
       .filter(({ collection: type, id }) => type === collection.type && !collection.table.getStored(id)?.isDirty)
-      .flatMap((wireRecord) => decodeRecord(collection.schema, wireRecord) ?? []);
+      .flatMap((wireRecord) => decodeRecord(collection, wireRecord) ?? []);
     await collection.table.putRows(records);
     documentIds.push(...listDocumentIds(collection, records));
   }
@@ -38,7 +45,7 @@ export async function applyPushResult(
     const correctionsById = new Map(
       corrections
         .filter(({ collection: type }) => type === collection.type)
-        .map((wire) => [wire.id, decodeRecord(collection.schema, wire)]),
+        .map((wire) => [wire.id, decodeRecord(collection, wire)]),
     );
     const records = entries
       .filter(({ record }) => collection.table.getStored(record.id) === record)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ApiSchemas } from '../../services/api/client';
 import { createTable } from '../storage/createTable';
-import { decodeRecord, type WireRecord } from './wireRecords';
+import { decodeLiveRecord, type WireRecord } from './wireRecords';
 
 /** The collection in which the server announces files. */
 const FILE_COLLECTION = 'file';
@@ -42,7 +42,7 @@ export async function applyCloudFileRecords(wireRecords: readonly WireRecord[]):
   const records = wireRecords.filter(({ collection }) => collection === FILE_COLLECTION);
   await cloudFiles.removeRows(records.filter(({ deleted }) => deleted).map(({ id }) => id));
   await cloudFiles.putRows(
-    records.filter(({ deleted }) => !deleted).flatMap((record) => decodeRecord(cloudFileSchema, record) ?? []),
+    records.filter(({ deleted }) => !deleted).flatMap((record) => decodeLiveRecord(cloudFileSchema, record) ?? []),
   );
 }
 

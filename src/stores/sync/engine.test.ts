@@ -87,6 +87,21 @@ describe('with sync on', () => {
     expect(useSyncActivity.getState().recordStatus).toBe('upToDate');
   });
 
+  it('says so when the account has no room for a record', async () => {
+    const refusal = JSON.stringify({ code: 'quota_exceeded', message: '' });
+    jest
+      .mocked(fetch)
+      .mockImplementation(async (request) =>
+        request.method === 'POST' ? new Response(refusal, { status: 413 }) : respond(request),
+      );
+    await saveSetting();
+    await listRequestsWithin(200);
+    expect(useSyncActivity.getState()).toMatchObject({
+      recordStatus: 'waiting',
+      problem: expect.stringContaining('no room'),
+    });
+  });
+
   it('stops when it is turned off', async () => {
     await saveSetting();
     await turnOffSync();

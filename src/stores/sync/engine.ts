@@ -1,5 +1,4 @@
 import { describeError, isDiskFullError } from '../../domain/errors';
-import { ApiError } from '../../services/api/client';
 import { startRetryLoop, type RetryLoop } from '../../services/retryLoop';
 import { getServices } from '../../services/Services';
 import { subscribeToDocumentFiles } from '../documentFiles';
@@ -9,7 +8,7 @@ import { readingSessions } from '../stats';
 import { cloudFiles, getDocumentIdOfFile } from './cloudFiles';
 import { syncFiles } from './fileSync';
 import { createSyncQueue } from './queue';
-import { createReplication } from './replicate';
+import { createReplication, isRecordQuotaError } from './replicate';
 import { isSyncOn, syncState, useSyncActivity } from './syncState';
 
 /** Gathers the writes of one action into one push. */
@@ -20,10 +19,14 @@ const MAX_RECORD_RETRY_DELAY_MS = 30_000;
 /** A failed upload starts again from its first byte, so it is retried less often. */
 const MAX_FILE_RETRY_DELAY_MS = 5 * 60_000;
 
+const RECORD_QUOTA_MESSAGE =
+  'Your account has no room for more highlights and bookmarks. Changes stay on this device until you delete some.';
+
 let loops: RetryLoop[] = [];
 
 function describeProblem(error: unknown): string | null {
-  return isDiskFullError(error) && !(error instanceof ApiError) ? describeError(error) : null;
+  if (isRecordQuotaError(error)) return RECORD_QUOTA_MESSAGE;
+  return isDiskFullError(error) ? describeError(error) : null;
 }
 
 function startRecordLoop(signal: AbortSignal): RetryLoop {

@@ -24,7 +24,8 @@ export interface Batch {
 
 /** An index of the dirty records. The records themselves are the durable queue. */
 export interface SyncQueue {
-  peekBatch(): Batch;
+  /** Takes the batch from the records that `isIncluded` accepts. */
+  peekBatch(isIncluded?: (collection: SyncedCollection, record: SyncedRecord) => boolean): Batch;
 }
 
 /** An upper bound, which is exact where it matters: encoding every record would be slow on a phone. */
@@ -67,10 +68,11 @@ export function createSyncQueue(signal: AbortSignal, onChange: (collection: Sync
   }
 
   return {
-    peekBatch() {
+    peekBatch(isIncluded = () => true) {
       const batch: Batch = { entries: [], hasOversizedRecord: false };
       let batchBytes = 0;
       for (const [collection, record] of listDirtyRecords()) {
+        if (!isIncluded(collection, record)) continue;
         const wireRecord = encodeRecord(collection.type, record);
         const byteCount = measureBytes(wireRecord);
         if (byteCount > MAX_RECORD_BYTES) {

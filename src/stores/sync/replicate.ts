@@ -1,3 +1,4 @@
+import type { SyncedRecord } from '../../domain/records';
 import { ApiError, type ApiSchemas } from '../../services/api/client';
 import { getServices } from '../../services/Services';
 import { getCorrectedTime, getDeviceId } from '../device';
@@ -5,6 +6,7 @@ import { documents } from '../documents';
 import { callApi } from '../session';
 import { applyPulledRecords, applyPushResult } from './applyRecords';
 import { forgetCloudFiles } from './cloudFiles';
+import type { SyncedCollection } from './collections';
 import { queueAllRecords, type QueuedRecord, type SyncQueue } from './queue';
 import { reconcileDocuments } from './reconcileDocuments';
 import { correctClock } from './serverClock';
@@ -15,6 +17,10 @@ import type { WireRecord } from './wireRecords';
 const REQUEST_TIMEOUT_MS = 35_000;
 
 const OVERSIZED_RECORD_MESSAGE = 'A highlight is too long to sync, so it stays on this device.';
+
+export function isRecordQuotaError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'quota_exceeded';
+}
 
 /** Forgets what the server holds, so that the next run sends and receives everything. */
 export async function resetReplication(): Promise<void> {
@@ -79,6 +85,11 @@ async function pushBatch(entries: QueuedRecord[], documentIds: Set<string>, sign
   if (!hasSeenEverything) await pullRecords(documentIds, signal);
 }
 
+/** A document's delete must follow the records that were moved out of it, so it waits with them. */
+function canFreeQuota({ type }: SyncedCollection, { deleted }: SyncedRecord): boolean {
+  return deleted && type !== documents.type;
+}
+
 /** Returns the task that pulls, merges duplicate documents, and pushes until `queue` is empty. */
 export function createReplication(queue: SyncQueue, signal: AbortSignal): () => Promise<void> {
   // It starts with every document, in case the app closed between a pull and its merge.
@@ -105,7 +116,14 @@ export function createReplication(queue: SyncQueue, signal: AbortSignal): () => 
         return updateSyncState({ lastSyncAt: getCorrectedTime() });
       }
       useSyncActivity.setState({ recordStatus: 'syncing' });
-      await pushBatch(entries, unreconciledIds, signal);
+      try {
+        await pushBatch(entries, unreconciledIds, signal);
+      } catch (error) {
+        // Deletes are how a user frees a full account, so they go ahead of the records that it refuses.
+        const deletes = isRecordQuotaError(error) ? queue.peekBatch(canFreeQuota).entries : [];
+        if (deletes.length === 0 || signal.aborted) throw error;
+        await pushBatch(deletes, unreconciledIds, signal);
+      }
     }
   };
 }

@@ -19,7 +19,8 @@ CREATE TABLE public.allowance_reservations (
     user_id uuid NOT NULL,
     kind text NOT NULL,
     local_date date NOT NULL,
-    is_lifetime boolean NOT NULL
+    is_lifetime boolean NOT NULL,
+    expires_at timestamp with time zone
 );
 CREATE TABLE public.apple_notifications (
     id text NOT NULL,
@@ -100,7 +101,9 @@ CREATE TABLE public.sync_records (
     claimed_at bigint NOT NULL,
     deleted boolean NOT NULL,
     device_id text NOT NULL COLLATE pg_catalog."C",
-    data text NOT NULL
+    data text NOT NULL,
+    byte_change integer DEFAULT 0 NOT NULL,
+    CONSTRAINT sync_records_check CHECK (((NOT deleted) OR (data = ''::text)))
 );
 CREATE TABLE public.users (
     id uuid NOT NULL,
@@ -114,14 +117,15 @@ CREATE TABLE public.users (
     sync_epoch uuid DEFAULT gen_random_uuid() NOT NULL,
     sync_sequence bigint DEFAULT 0 NOT NULL,
     file_bytes bigint DEFAULT 0 NOT NULL,
+    record_bytes bigint DEFAULT 0 NOT NULL,
     CONSTRAINT users_kind_check CHECK ((kind = ANY (ARRAY['guest'::text, 'account'::text])))
 );
 INSERT INTO public.allowance_ledgers VALUES ('3318087d-a240-4864-adb7-3c1a94b57a64', NULL, '0001-01-01');
 INSERT INTO public.allowance_ledgers VALUES ('7177ba82-41df-4b3d-84c9-7692a581a973', '3318087d-a240-4864-adb7-3c1a94b57a64', '0001-01-01');
 INSERT INTO public.schema_migrations VALUES (6, false);
-INSERT INTO public.sync_records VALUES ('3318087d-a240-4864-adb7-3c1a94b57a64', 'document', 'd1', 1, 1773144000000, 1773144000000, false, 'a', '{"text":"Tide Tables"}');
-INSERT INTO public.users VALUES ('7177ba82-41df-4b3d-84c9-7692a581a973', 'guest', NULL, NULL, 0, '2027-01-10 13:27:00.074643+00', '2027-01-10 13:27:00.074643+00', NULL, '9cfb2a1b-30e4-4442-87dd-fc313cae961b', 0, 0);
-INSERT INTO public.users VALUES ('3318087d-a240-4864-adb7-3c1a94b57a64', 'account', 'reader@example.org', '$2a$06$DHBunL.LgHpXjSsLFkLs1.cyABC1FSq2.8JLdLcCz3JXi15QqMiM.', 0, '2027-01-10 13:27:00.105448+00', '2027-01-10 13:27:00.105448+00', NULL, 'cce0ad28-f31a-4eda-b2bb-d6b4142cacc1', 1, 0);
+INSERT INTO public.sync_records VALUES ('3318087d-a240-4864-adb7-3c1a94b57a64', 'document', 'd1', 1, 1773144000000, 1773144000000, false, 'a', '{"text":"Tide Tables"}', 278);
+INSERT INTO public.users VALUES ('7177ba82-41df-4b3d-84c9-7692a581a973', 'guest', NULL, NULL, 0, '2027-01-10 13:27:00.074643+00', '2027-01-10 13:27:00.074643+00', NULL, '9cfb2a1b-30e4-4442-87dd-fc313cae961b', 0, 0, 0);
+INSERT INTO public.users VALUES ('3318087d-a240-4864-adb7-3c1a94b57a64', 'account', 'reader@example.org', '$2a$06$DHBunL.LgHpXjSsLFkLs1.cyABC1FSq2.8JLdLcCz3JXi15QqMiM.', 0, '2027-01-10 13:27:00.105448+00', '2027-01-10 13:27:00.105448+00', NULL, 'cce0ad28-f31a-4eda-b2bb-d6b4142cacc1', 1, 0, 278);
 ALTER TABLE ONLY public.ai_requests
     ADD CONSTRAINT ai_requests_pkey PRIMARY KEY (user_id, request_id);
 ALTER TABLE ONLY public.allowance_ledgers

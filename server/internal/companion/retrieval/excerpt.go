@@ -26,7 +26,7 @@ func (index *Index) SelectExcerpt(question string, budget int, computeCost func(
 			budget -= cost
 		}
 	}
-	for _, current := range index.rankSentences(question) {
+	for _, current := range index.rankSentences(index.parseQuery(question)) {
 		selectSentence(current.sentenceIndex)
 		selectSentence(current.sentenceIndex - 1)
 		selectSentence(current.sentenceIndex + 1)

@@ -2,10 +2,8 @@ package retrieval
 
 import (
 	"cmp"
-	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 )
 
 // maxQueryTermCount bounds the cost of a long question.
@@ -38,6 +36,8 @@ func (index *Index) parseQuery(question string) query {
 	parsed := query{termSet: map[string]bool{}, termPairs: map[[2]string]bool{}, isAnswerToken: findAnswerKind(question)}
 	var contentTokens []token
 	for tokenIndex, current := range tokens {
+		// A capital says nothing about the first word of a question.
+		current.isCapitalised = current.isCapitalised && tokenIndex > 0
 		if tokenIndex > 0 {
 			parsed.termPairs[[2]string{tokens[tokenIndex-1].term, current.term}] = true
 		}
@@ -61,6 +61,17 @@ func (index *Index) parseQuery(question string) query {
 		parsed.totalWeight += term.weight
 	}
 	return parsed
+}
+
+// computeMissingNameShare returns the share of the query's weight in capitalised terms that the text lacks.
+func (parsed query) computeMissingNameShare() float64 {
+	share := 0.0
+	for _, term := range parsed.terms {
+		if term.isCapitalised && len(term.exactSentences) == 0 && len(term.relatedSentences) == 0 {
+			share += term.weight / parsed.totalWeight
+		}
+	}
+	return share
 }
 
 // computeRarity is highest for a term that occurs once, and zero for one that does not occur.
@@ -104,34 +115,4 @@ func (index *Index) computeTermWeight(term queryTerm) float64 {
 		return weight * 0.25
 	}
 	return weight
-}
-
-var answerKinds = []struct {
-	question      *regexp.Regexp
-	isAnswerToken func(token) bool
-}{
-	{regexp.MustCompile(`(?i)^\W*(\w+ )?when\b|\bwhen\W*$|\b(what|which) (year|date|day|month|decade|century)|何时|时候|哪.?年|いつ|何年`), isDateToken},
-	{regexp.MustCompile(`(?i)\bhow (many|much|long|old|far|large|big|tall|high|often|fast)\b|\bwhat (percent|proportion|number)|多少|いくつ`), isNumberToken},
-	{regexp.MustCompile(`(?i)\b(who|whom|whose|where)\b`), func(candidate token) bool { return candidate.isCapitalised }},
-	{regexp.MustCompile(`(?i)\b(called|named|known as|(name|term|word) for)\b`), func(candidate token) bool { return namingWords[candidate.word] }},
-	{regexp.MustCompile(`(?i)\bwhy\b`), func(candidate token) bool { return causeWords[candidate.word] }},
-}
-
-func findAnswerKind(question string) func(token) bool {
-	for _, kind := range answerKinds {
-		if kind.question.MatchString(question) {
-			return kind.isAnswerToken
-		}
-	}
-	return nil
-}
-
-func isNumberToken(candidate token) bool {
-	return numberWords[candidate.word] || strings.ContainsFunc(candidate.word, unicode.IsDigit)
-}
-
-var yearPattern = regexp.MustCompile(`^\d{3,4}s?$`)
-
-func isDateToken(candidate token) bool {
-	return dateWords[candidate.word] || yearPattern.MatchString(candidate.word)
 }

@@ -31,15 +31,20 @@ const (
 )
 
 const (
-	// minScore is about a quarter of the question's weight in one sentence. Below it the text does not cover the question.
-	minScore = 0.4
+	// minTermScore is about a third of the question's weight in one sentence. Below it the text does not cover the
+	// question. Wording does not count towards it, since any text has a date or a name to offer.
+	minTermScore = 0.45
+	// missingNamePenalty raises minTermScore by this part of the weight of the names that the text never mentions: unlike
+	// another word, a name has no synonym.
+	missingNamePenalty = 0.5
 	// minRelativeScore omits an answer that scores far below the best one.
 	minRelativeScore = 0.6
 )
 
 type candidate struct {
 	sentenceIndex int
-	score         float64
+	// score is termScore plus the score for wording.
+	score, termScore float64
 	// coverage is the share of the question's weight that occurs in the sentence's paragraph or heading.
 	coverage float64
 }
@@ -55,8 +60,9 @@ type Answer struct {
 func (index *Index) FindAnswers(question string, maxCount int) []Answer {
 	var answers []Answer
 	seenTexts := map[string]bool{}
-	candidates := index.rankSentences(question)
-	if len(candidates) == 0 || candidates[0].score < minScore {
+	query := index.parseQuery(question)
+	candidates := index.rankSentences(query)
+	if len(candidates) == 0 || candidates[0].termScore < minTermScore+missingNamePenalty*query.computeMissingNameShare() {
 		return nil
 	}
 	for _, current := range candidates {
@@ -80,9 +86,8 @@ func (index *Index) newAnswer(sentenceIndex int) Answer {
 	return answer
 }
 
-// rankSentences returns the sentences that match some term of question, best first.
-func (index *Index) rankSentences(question string) []candidate {
-	query := index.parseQuery(question)
+// rankSentences returns the sentences that match some term of query, best first.
+func (index *Index) rankSentences(query query) []candidate {
 	candidates := make([]candidate, len(index.sentences))
 	for sentenceIndex := range candidates {
 		candidates[sentenceIndex].sentenceIndex = sentenceIndex
@@ -92,7 +97,7 @@ func (index *Index) rankSentences(question string) []candidate {
 	}
 	candidates = slices.DeleteFunc(candidates, func(current candidate) bool { return current.coverage == 0 })
 	for candidateIndex, current := range candidates {
-		candidates[candidateIndex].score += index.scoreWording(query, current.sentenceIndex) * min(1, 2*current.coverage)
+		candidates[candidateIndex].score = current.termScore + index.scoreWording(query, current.sentenceIndex)*min(1, 2*current.coverage)
 	}
 	slices.SortStableFunc(candidates, func(first, second candidate) int { return cmp.Compare(second.score, first.score) })
 	return candidates
@@ -133,7 +138,7 @@ func (index *Index) scoreTerm(term queryTerm, share float64, candidates []candid
 		for _, count := range paragraphMatchCounts[max(0, paragraphIndex-topicRadius):min(index.paragraphCount, paragraphIndex+topicRadius+1)] {
 			nearbyCount += count
 		}
-		candidates[sentenceIndex].score += share * (credit + topicBonus*nearbyCount/(nearbyCount+2))
+		candidates[sentenceIndex].termScore += share * (credit + topicBonus*nearbyCount/(nearbyCount+2))
 		if credit > 0 {
 			candidates[sentenceIndex].coverage += share
 		}

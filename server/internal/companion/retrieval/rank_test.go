@@ -60,6 +60,7 @@ func TestFindAnswersReturnsNothingForAQuestionThatTheTextDoesNotCover(t *testing
 	for _, question := range []string{
 		"What is photosynthesis?", "Why is it so?", "???", "量子力学",
 		"Which volcanoes erupted on Jupiter's largest moons in January?",
+		"How many soldiers did the emperor send to the north?", "When was the Eiffel Tower built?",
 	} {
 		t.Run(question, func(t *testing.T) {
 			require.Empty(t, findAnswerTexts(harbourText, question))

@@ -66,6 +66,13 @@ func (cache tokenizer) tokenize(text string) []token {
 
 var stopCharacters = newWordSet(`的 了 是 在 有 和 与 與 我 你 他 她 它 们 們 这 這 那 个 個 吗 嗎 呢 什 么 麼 谁 誰 哪 为 為 何 怎 多 少 不 也 就 都`)
 
+// questionWords are the interrogatives of Russian, Arabic, German, French, Spanish, Portuguese and Italian that are not
+// English words. A text rarely has them, so they would otherwise weigh as much as the question's subject.
+var questionWords = newWordSet(foldWord(`кто что где куда откуда когда почему зачем как какой какая какое какие сколько
+	ما ماذا من أين متى لماذا كيف كم هل wer wen wem wo wann warum wie welche welcher welches
+	qui que quoi où quand pourquoi combien quel quelle quels quelles quién quiénes dónde cuándo cómo cuál cuáles cuánto
+	cuánta cuántos cuántas quem onde quando qual quais quanto quantos quantas che cosa perché quale quali quanti quante`))
+
 // IsUnspaced reports whether character belongs to a script whose words cannot be found by white space.
 func IsUnspaced(character rune) bool {
 	return character >= utf8.RuneSelf && (character == 'ー' || unicode.In(character, unspacedScripts...))
@@ -82,7 +89,7 @@ func (cache tokenizer) analyzeWord(segment string) token {
 	analyzed := token{
 		word:          word,
 		term:          stemWord(word),
-		isStopWord:    stopWords[word] && !isAcronym,
+		isStopWord:    (stopWords[word] || questionWords[word]) && !isAcronym,
 		isCapitalised: unicode.IsUpper(firstRune),
 	}
 	cache[segment] = analyzed
