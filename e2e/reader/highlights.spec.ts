@@ -10,6 +10,7 @@ import {
   openNewPdf,
   openReader,
   readMarkedText,
+  selectBetween,
 } from './support';
 
 const TEXT = 'The boat left the harbour before dawn, and the crew watched the salt marsh fade behind them in the mist.';
@@ -69,4 +70,19 @@ test('exports a note that was written in the text view', async ({ page }) => {
   expect(await readFile(await (await download).path(), 'utf8')).toBe(
     '# Tide Tables\n\n## Page 1\n\n> boat left the harbour\n\n**Note:** Which \\*harbour\\*?\n',
   );
+});
+
+test('copies a selection, and speed-reads from one', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const pdf = await createPlainPdf([TEXT]);
+  await openNewPdf(page, pdf);
+  const point = await findWordPoint(page, pdf, 1, 'salt');
+  await selectBetween(page, point, await findWordPoint(page, pdf, 1, 'crew'));
+  await getButton(page, 'Copy').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('crew watched the salt');
+
+  await longPressPoint(page, point);
+  await getButton(page, 'Play').click();
+  await getButton(page, 'Speed read from here').click();
+  await expect(page.getByTestId('flash')).toHaveText('salt');
 });

@@ -4,8 +4,8 @@ import { captureScreen } from '../support/captureScreen';
 import { findWordPoint, getTextWord, longPressText, openNewPdf, openReader, selectBetween } from './support';
 
 const ARTICLE = [
-  { kind: 'heading', level: 1, text: 'Why the Moon Has Two Tides' },
   'The sea rises twice a day, although the Moon passes overhead only once. The second tide puzzled sailors for centuries.',
+  { kind: 'heading', level: 2, text: 'The far side' },
   { kind: 'quotation', text: 'Water on the far side is pulled least, and so is left behind.' },
   { kind: 'listItem', text: 'Spring tides follow the full moon.' },
   { kind: 'listItem', text: 'Neap tides follow the quarters.' },
@@ -85,7 +85,7 @@ test('reader failure screens', async ({ page }) => {
   await openNewPdf(page, await createTextlessPdf());
   await getButton(page, 'Search').click();
   await captureScreen(page, 'reader-no-text');
-  await closeSheet(page, 'Text');
+  await getButton(page, 'Keep reading').click();
   await getButton(page, 'Back').click();
   await openReader(page, await addPdf(page, 'Locked.pdf', (await createLockedPdf()).bytes));
   await getButton(page, 'Remove').waitFor();

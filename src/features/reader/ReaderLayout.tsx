@@ -15,7 +15,7 @@ import { ReaderSheets } from './sheets/ReaderSheets';
 import { TextView } from './text/TextView';
 
 /** The bars' heights at the default text size, used until they are measured. */
-const HEADER_HEIGHT = 56;
+const HEADER_HEIGHT = 57;
 const FOOTER_HEIGHT = 109;
 const MIN_FRAME_HEIGHT = 80;
 const BAR_ENTERING = FadeIn.duration(160);
@@ -94,7 +94,7 @@ export function ReaderLayout({ banner }: { banner: ReactNode }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   viewport: { flex: 1, overflow: 'hidden' },
-  bar: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.background },
-  header: { top: 0 },
-  footer: { bottom: 0 },
+  bar: { position: 'absolute', left: 0, right: 0, borderColor: colors.border, backgroundColor: colors.background },
+  header: { top: 0, borderBottomWidth: 1 },
+  footer: { bottom: 0, borderTopWidth: 1 },
 }));

@@ -64,7 +64,7 @@ function BookmarkRow({ bookmark, onRename }: { bookmark: BookmarkRecord; onRenam
           onPress={() => reader.jumpToAnchor(position).catch(reportError)}
         />
       </View>
-      <IconButton {...iconProps} icon="pencil-outline" label={`Rename ${label}`} onPress={onRename} />
+      <IconButton {...iconProps} icon="create-outline" label={`Rename ${label}`} onPress={onRename} />
       <IconButton
         {...iconProps}
         icon="trash-outline"

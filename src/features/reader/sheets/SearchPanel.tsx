@@ -66,9 +66,9 @@ function HitRow({ hit, index }: { hit: SearchHit; index: number }): ReactElement
         {location}
       </Text>
       <Text numberOfLines={2} style={styles.excerpt}>
-        {before}
+        {before && `…${before}`}
         <NativeText style={[styles.match, { backgroundColor: getMarkColor(theme, 'searchHit') }]}>{match}</NativeText>
-        {after}
+        {after && `${after}…`}
       </Text>
     </Touchable>
   );

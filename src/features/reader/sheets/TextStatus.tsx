@@ -11,7 +11,7 @@ const TEXT_FEATURES = 'search, highlight, listen, speed-read or ask about it';
 
 /** Why a PDF's text features are not available yet, and what the user can do about it. */
 export function TextStatus(): ReactElement | null {
-  const { documentId } = useReader();
+  const { documentId, closeSheet } = useReader();
   const { status, progress } = useExtractionState(documentId);
   const text = useReadingText(documentId);
   if (text.isPending || text.data) return null;
@@ -22,7 +22,9 @@ export function TextStatus(): ReactElement | null {
         icon="image-outline"
         title="This PDF has no text"
         message={`Its pages are pictures, as in a scan. You can read and bookmark them, but you can’t ${TEXT_FEATURES}.`}
-      />
+      >
+        <Button label="Keep reading" variant="secondary" onPress={closeSheet} />
+      </StateView>
     );
   }
   if (status === 'pending') {

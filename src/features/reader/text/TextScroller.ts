@@ -101,6 +101,7 @@ export class TextScroller {
     const { frame, lineHeight, isMotionReduced } = this.metrics;
     const location = this.list && locateWord(this.list, target.wordIndex);
     if (!this.list || !location) return;
+    if (target.wordIndex === 0) return this.list.scrollToOffset({ offset: 0 });
     const { index, offsetInRow } = location;
     const margin =
       target.reason === 'start'

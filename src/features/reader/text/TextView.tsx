@@ -11,6 +11,7 @@ import { READING_LINE_HEIGHT, SPACING } from '../../../theme/tokens';
 import { useReader, useReaderState } from '../readerContext';
 import { SelectionToolbar, type ToolbarAnchor } from '../selection/SelectionToolbar';
 import { TextStatus } from '../sheets/TextStatus';
+import { ArticleTitle } from './ArticleTitle';
 import { TextBlock } from './TextBlock';
 import { useTextRows, type TextRows } from './useTextRows';
 import { useTextScroller } from './useTextScroller';
@@ -57,6 +58,7 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
     lineHeight,
     layoutKey: `${fontFamily} ${fontSize} ${frame.width}`,
   });
+  useEffect(releaseAnchor, [releaseAnchor, frame.width, fontFamily]);
   const renderRow = useCallback(
     ({ item }: { item: TextRow }) => (
       <TextBlock row={item} typeface={typeface} onPress={onPress} onLongPress={onLongPress} />
@@ -65,7 +67,8 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
   );
 
   return (
-    <View style={[styles.fill, !isPositioned && startWordIndex > 0 && styles.hidden]}>
+    // Without `collapsable`, the change of opacity would remount the native list while it scrolls.
+    <View collapsable={false} style={[styles.fill, !isPositioned && startWordIndex > 0 && styles.hidden]}>
       <FlashList
         ref={(list) => scroller.attachList(list)}
         testID="text-view"
@@ -84,7 +87,11 @@ function TextList({ text, startWordIndex, source, rows, frame, topInset, bottomI
         onEndReached={source.loadNext}
         onEndReachedThreshold={LOAD_AHEAD_SCREENS}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<View style={{ height: topInset + SPACING.sm }} />}
+        ListHeaderComponent={
+          <View style={{ paddingTop: topInset + SPACING.sm }}>
+            <ArticleTitle typeface={typeface} />
+          </View>
+        }
         ListFooterComponent={<View style={{ height: bottomInset + 2 * SPACING.xxl }} />}
       />
       <TextSelectionToolbar anchor={anchor} frame={frame} />

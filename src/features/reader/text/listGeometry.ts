@@ -7,19 +7,19 @@ function getScrollOffset(list: TextListRef): number {
   return list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
 }
 
-/** The word at `viewportY`. A row with less than `minHeight` left below that point gives way to the next. */
+/** A word on the first line that shows whole below `viewportY`. */
 export function findWordAtY(
   list: TextListRef,
   viewportY: number,
-  minHeight: number,
+  lineHeight: number,
 ): { wordIndex: number; page: number | null } | null {
   const rows = list.props.data ?? [];
   const y = getScrollOffset(list) + viewportY;
   for (let index = Math.max(0, list.getFirstVisibleIndex()); index < rows.length; index += 1) {
     const layout = list.getLayout(index);
-    if (!layout || (layout.y + layout.height - minHeight <= y && index < rows.length - 1)) continue;
+    if (!layout || (layout.y + layout.height - lineHeight <= y && index < rows.length - 1)) continue;
     const { chunk } = rows[index]!;
-    const wordIndex = findWordAtFraction(rows[index]!, (y - layout.y) / layout.height);
+    const wordIndex = findWordAtFraction(rows[index]!, y <= layout.y ? 0 : (y + lineHeight - layout.y) / layout.height);
     return { wordIndex, page: chunk.wordPages[wordIndex - chunk.firstWordIndex] ?? null };
   }
   return null;
