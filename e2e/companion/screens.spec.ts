@@ -1,5 +1,5 @@
 import { longPressText, openReader } from '../reader/support';
-import { addArticle, expect, getButton, openApp, openTab, test } from '../support/app';
+import { addArticle, expect, getButton, openApp, test } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { KEEPER_PAGES, askQuestion, openChat, openKeeperPdf, testWithModel, watchAd } from '../support/companion';
 
@@ -61,11 +61,4 @@ test('companion screens for a selection', async ({ page }) => {
   await getButton(page, 'Look beyond the selection').click();
   await expect(getButton(page, /The lighthouse stands on a granite ledge/)).toBeVisible();
   await captureScreen(page, 'companion-article');
-});
-
-test('companion settings screens', async ({ page }) => {
-  await openApp(page);
-  await openTab(page, 'Settings');
-  await getButton(page, 'What is sent, and where').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'companion-settings');
 });

@@ -15,7 +15,8 @@ test.beforeEach(({ page }) => openApp(page));
 
 test('a PDF takes its own title and shows its first page as the cover', async ({ page }) => {
   await addPdf(page, 'download (3).pdf', (await createPlainPdf(['The tide came in.'], 'Tide Tables')).bytes);
-  await expect(getDocumentItem(page, 'Tide Tables').locator('img')).toBeVisible();
+  // expo-image keeps the previous element until a refreshed source has loaded.
+  await expect(getDocumentItem(page, 'Tide Tables').locator('img').last()).toBeVisible();
 });
 
 test('a damaged file among several is marked and harms no other', async ({ page }) => {

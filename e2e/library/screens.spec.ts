@@ -26,8 +26,18 @@ async function fillLibrary(page) {
     'Tidal Marsh Recovery.pdf': (await createProsePdf({ pageCount: 14, title: 'Tidal Marsh Recovery' })).bytes,
     'Damaged download.pdf': (await createCorruptPdf()).bytes,
   });
-  await getDocumentItem(page, 'Damaged download').waitFor();
-  await page.getByText('2 PDFs added').waitFor({ state: 'detached' });
+  await getDocumentItem(page, 'Damaged download').getByText('Can’t open this file').waitFor();
+  await page.evaluate(() => pagelark.app.dismissToast());
+}
+
+/** Makes reading picked files wait. The returned handle's function then makes every read fail. */
+function blockFileReads(page) {
+  return page.evaluateHandle(() => {
+    const { promise, reject } = Promise.withResolvers();
+    const originalFetch = window.fetch;
+    window.fetch = (url, options) => (String(url).startsWith('blob:') ? promise : originalFetch(url, options));
+    return () => reject(new Error('the file was revoked'));
+  });
 }
 
 test('empty library screens', async ({ page }) => {
@@ -35,6 +45,16 @@ test('empty library screens', async ({ page }) => {
   await captureScreen(page, 'library-empty');
   await getButton(page, 'Add to your library').click();
   await captureScreen(page, 'library-add');
+  await getButton(page, 'Close').click();
+
+  const failFileReads = await blockFileReads(page);
+  const { bytes } = createCorruptPdf();
+  await pickPdfs(page, { 'Coastal Erosion and Sediment Transport, Second Edition.pdf': bytes, 'Lecture 4.pdf': bytes });
+  await page.getByText('Adding 1 of 2').waitFor();
+  await captureScreen(page, 'library-adding');
+  await failFileReads.evaluate((failReads) => failReads());
+  await getSheet(page, 'Couldn’t add 2 files').waitFor();
+  await captureScreen(page, 'library-add-failed');
 });
 
 test('library screens', async ({ page }) => {

@@ -53,11 +53,12 @@ test('ad screens', async ({ page }) => {
   await getButton(page, 'Collect reward').click();
 
   await addArticle(page, 'How Lighthouses Got Their Lenses', ['The lamp burned all night.']);
-  await expect(getButton(page, 'Hide ads')).toBeVisible();
-  await captureScreen(page, 'ad-banner');
+  await getButton(page, 'Ad options').click();
+  await captureScreen(page, 'ad-options');
+  await getButton(page, 'Close').click();
 
   await openTab(page, 'Settings');
+  await getButton(page, 'Today’s allowances').click();
   await expect(getButton(page, 'Speed reading, 16 min left')).toBeVisible();
-  await page.getByText('Tap one to earn more').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-allowances');
+  await captureScreen(page, 'allowances-standard');
 });

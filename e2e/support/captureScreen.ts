@@ -55,7 +55,10 @@ async function saveVariants(page: Page, name: string) {
 
 async function checkAccessibility(page: Page, name: string) {
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ iframes: false, resultTypes: ['violations'] })
+      .analyze();
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>

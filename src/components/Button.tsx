@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
-  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.md, gap: 6, borderRadius: RADII.pill },
+  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.lg, gap: 6, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
   iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.35 },

@@ -54,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   rows: { paddingVertical: 0 },
   divider: { height: 1, backgroundColor: colors.border },
-  section: { gap: SPACING.sm },
+  section: { marginTop: SPACING.xs, gap: SPACING.sm },
   sectionHeader: { minHeight: 24, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

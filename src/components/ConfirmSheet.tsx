@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { Sheet, SheetActions } from './Sheet';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -31,10 +30,9 @@ export function ConfirmSheet({
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <Text tone="textSecondary">{message}</Text>
-      <View>
+      <SheetActions onCancel={onClose}>
         <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={confirmAction} />
-        <Button label="Cancel" variant="plain" onPress={onClose} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

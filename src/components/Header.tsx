@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     backgroundColor: applyOpacity(FIXED_COLORS.white, 0.15),
   },
   readingHeader: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
-  readingTitles: { flex: 1, paddingRight: SPACING.sm },
+  readingTitles: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
 });

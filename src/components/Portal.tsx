@@ -26,11 +26,12 @@ export function PortalHost({ children }: { children: ReactNode }): ReactElement 
   const { nodes } = usePortals();
   return (
     <>
-      <View aria-hidden={nodes.size > 0} style={styles.content}>
+      {/* Toggling aria-hidden would otherwise flatten a view, which detaches every native view inside it. */}
+      <View collapsable={false} aria-hidden={nodes.size > 0} style={styles.content}>
         {children}
       </View>
       {[...nodes].map(([id, node], index) => (
-        <View key={id} aria-hidden={index < nodes.size - 1} style={StyleSheet.absoluteFill}>
+        <View key={id} collapsable={false} aria-hidden={index < nodes.size - 1} style={StyleSheet.absoluteFill}>
           {node}
         </View>
       ))}

@@ -4,6 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { clampNumber } from '../domain/numbers';
 import { useTheme } from '../theme/theme';
 import { RADII } from '../theme/tokens';
+import { Text } from './Text';
 
 interface ProgressProps {
   label: string;
@@ -26,6 +27,18 @@ export function ProgressBar({
   return (
     <View {...getProgressRole(label, percentage)} style={[styles.track, { backgroundColor: colors.border }, style]}>
       <View style={[styles.track, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
+    </View>
+  );
+}
+
+/** A progress bar with `caption` at its end. */
+export function CaptionedProgress({ caption, ...bar }: ProgressProps & { caption: string }): ReactElement {
+  return (
+    <View style={styles.captioned}>
+      <ProgressBar {...bar} style={styles.fill} />
+      <Text variant="caption" tone="textSecondary" align="right" style={styles.caption}>
+        {caption}
+      </Text>
     </View>
   );
 }
@@ -60,6 +73,10 @@ export function ProgressRing(props: ProgressProps & { size: number; children?: R
 
 const styles = StyleSheet.create({
   track: { height: 4, borderRadius: RADII.pill },
+  captioned: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  fill: { flex: 1 },
+  // The width of "100%", so that bars in a list end at the same x.
+  caption: { minWidth: 35, fontVariant: ['tabular-nums'] },
   ring: { alignItems: 'center', justifyContent: 'center' },
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { describeError } from '../domain/errors';
 import { Button } from './Button';
 import { Row } from './Row';
-import { Sheet } from './Sheet';
+import { Sheet, SheetActions } from './Sheet';
 import { Notice } from './StateView';
 import { Text } from './Text';
 
@@ -44,15 +44,14 @@ function ReportForm<Reason extends string>({
         ))}
       </View>
       {error && <Notice isError message={describeError(error)} />}
-      <View>
+      <SheetActions onCancel={onClose}>
         <Button
           label="Send report"
           disabled={!chosenReason}
           isBusy={isPending}
           onPress={() => chosenReason && mutate(chosenReason)}
         />
-        <Button label="Cancel" variant="plain" onPress={onClose} />
-      </View>
+      </SheetActions>
     </>
   );
 }

@@ -40,6 +40,7 @@ function RowIndicator({ isChosen, onPress }: RowProps): ReactElement | null {
 
 export function Row(props: RowProps): ReactElement {
   const { title, detail, value, onPress, isChosen, disabled } = props;
+  const rowStyle = [styles.row, props.hasTile && styles.tiled];
   const content = (
     <>
       {props.leading ?? <RowIcon {...props} />}
@@ -63,7 +64,7 @@ export function Row(props: RowProps): ReactElement {
       {props.trailing === undefined ? <RowIndicator {...props} /> : props.trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[rowStyle, props.hasTile && styles.topAligned]}>{content}</View>;
   return (
     <Touchable
       role={isChosen === undefined ? 'button' : 'radio'}
@@ -72,7 +73,7 @@ export function Row(props: RowProps): ReactElement {
       feedback="dim"
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.row, disabled && styles.disabled]}
+      style={[rowStyle, disabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -80,9 +81,12 @@ export function Row(props: RowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
   // With large text the value wraps under the title.
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: 1 },
+  // A tile is already taller than the text beside it.
+  tiled: { paddingVertical: SPACING.sm },
+  topAligned: { alignItems: 'flex-start' },
   disabled: { opacity: 0.5 },
 });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/theme';
 import { CONTENT_MAX_WIDTH, SPACING } from '../theme/tokens';
+import { BottomFade } from './BottomFade';
 import { useBottomInset } from './bottomInset';
 
 interface ScreenProps {
@@ -45,7 +46,12 @@ export function ScrollScreen({ header, children, footer }: ScrollScreenProps): R
         >
           {children}
         </ScrollView>
-        {!!footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.footer, bottomPadding]}>
+            <BottomFade />
+            {footer}
+          </View>
+        )}
       </Screen>
     </KeyboardAvoidingView>
   );

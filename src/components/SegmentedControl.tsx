@@ -55,10 +55,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.tile + 2, backgroundColor: colors.muted },
   segment: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET + SPACING.sm,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
   },
   selection: { position: 'absolute', inset: 3, borderRadius: RADII.tile - 1, backgroundColor: colors.accent },
 }));

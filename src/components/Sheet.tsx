@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { FIXED_COLORS, applyOpacity } from '../theme/palettes';
 import { createThemedStyles } from '../theme/theme';
 import { CONTENT_MAX_WIDTH, RADII, SPACING, SPRING } from '../theme/tokens';
+import { Button } from './Button';
 import { Portal } from './Portal';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -89,6 +90,8 @@ function SheetPanel({ onClose, title, isTitleHidden, isTall, children }: SheetPr
 /** A bottom sheet. Sheets stack, and the backdrop, a drag down and Android's back button close the top one. */
 export function Sheet(props: SheetProps): ReactElement | null {
   const styles = useStyles();
+  // react-native-modal reads the window size only when it renders, so its backdrop would not follow a rotation.
+  const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : 180;
   // While it closes, the sheet keeps the content it had when open, so callers can clear their state at once.
   const [shownProps, setShownProps] = useState<SheetProps | null>(null);
@@ -100,6 +103,8 @@ export function Sheet(props: SheetProps): ReactElement | null {
       <Modal
         isVisible={props.isOpen}
         coverScreen={false}
+        deviceWidth={width}
+        deviceHeight={height}
         backdropColor={FIXED_COLORS.black}
         backdropOpacity={0.5}
         animationIn="fadeIn"
@@ -118,7 +123,23 @@ export function Sheet(props: SheetProps): ReactElement | null {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+interface SheetActionsProps {
+  /** The main button. */
+  children: ReactNode;
+  cancelLabel?: string;
+  onCancel: () => void;
+}
+
+export function SheetActions({ children, cancelLabel = 'Cancel', onCancel }: SheetActionsProps): ReactElement {
+  return (
+    <View style={useStyles().actions}>
+      {children}
+      <Button label={cancelLabel} variant="plain" onPress={onCancel} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   modal: { margin: 0 },
   closing: { pointerEvents: 'none' },
   layer: { flex: 1 },
@@ -131,6 +152,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.card,
+    // The backdrop cannot darken a black screen, so the panel needs an outline.
+    boxShadow: isDark ? `0 0 0 1px ${colors.border}` : undefined,
   },
   tallPanel: { height: '78%' },
   dragArea: { paddingTop: SPACING.sm + 2, paddingBottom: SPACING.sm, paddingHorizontal: 20, gap: SPACING.lg },
@@ -141,5 +164,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: applyOpacity(colors.textSecondary, 0.3),
   },
+  actions: { marginTop: SPACING.sm, marginBottom: -SPACING.sm, gap: SPACING.xs },
   content: { paddingHorizontal: 20, paddingTop: SPACING.xs, gap: SPACING.md },
 }));

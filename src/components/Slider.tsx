@@ -20,7 +20,8 @@ export function Slider({ label, value, range, onChange, onCommit, style }: Slide
   const { colors } = useTheme();
   return (
     <NativeSlider
-      aria-label={label}
+      // A native component that is not a View does not translate aria-label.
+      accessibilityLabel={label}
       aria-valuemin={range.minimum}
       aria-valuemax={range.maximum}
       aria-valuenow={value}

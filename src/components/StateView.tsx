@@ -31,7 +31,7 @@ export function StateView({
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      {isLoading && <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />}
+      {isLoading && <ActivityIndicator accessibilityLabel="Loading" size="large" color={colors.accent} />}
       {illustration ?? (icon && <IconTile name={icon} size={72} tone={isError ? colors.pdf : undefined} />)}
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" variant={isLoading ? 'heading' : 'title'} align="center">

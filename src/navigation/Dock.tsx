@@ -1,15 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { BottomFade } from '../components/BottomFade';
 import { Gradient } from '../components/Gradient';
 import { playSelectionHaptic } from '../components/haptics';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import type { TabParams } from '../stores/navigation';
-import { FIXED_COLORS, applyOpacity } from '../theme/palettes';
+import { FIXED_COLORS } from '../theme/palettes';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { CONTENT_MAX_WIDTH, FLOATING_SHADOW, RADII, SPACING, SPRING } from '../theme/tokens';
 
@@ -75,11 +75,9 @@ export function Dock({ state, navigation, insets, onAdd }: BottomTabBarProps & {
         { paddingBottom: insets.bottom + DOCK_MARGIN, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <LinearGradient
-        colors={[applyOpacity(colors.background, 0), colors.background]}
-        locations={[0, 0.7]}
-        style={styles.fade}
-      />
+      <View style={styles.backdrop}>
+        <BottomFade height={DOCK_HEIGHT / 2 + SPACING.md} />
+      </View>
       <View style={styles.dock}>
         <View role="tablist" style={styles.capsule}>
           <Animated.View style={[styles.pill, pillStyle]}>
@@ -104,7 +102,15 @@ export function Dock({ state, navigation, insets, onAdd }: BottomTabBarProps & {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  backdrop: {
+    position: 'absolute',
+    top: DOCK_HEIGHT / 2,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   dock: {
     width: '100%',
     maxWidth: CONTENT_MAX_WIDTH,

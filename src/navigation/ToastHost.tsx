@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { navigation } from '../stores/navigation';
 import { dismissToast, useToastStore } from '../stores/toasts';
 import { FIXED_COLORS, applyOpacity } from '../theme/palettes';
 import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET } from '../theme/tokens';
@@ -10,6 +11,8 @@ import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET } from '../theme/tokens';
 const TOAST_DURATION_MS = 5000;
 /** Clears the header, so that a toast covers neither its buttons nor the keyboard and controls at the bottom. */
 const TOP_OFFSET = 84;
+/** The Library's header also holds the search box. */
+const LIBRARY_TOP_OFFSET = 140;
 
 export function ToastHost(): ReactElement | null {
   const { toast } = useToastStore();
@@ -24,8 +27,9 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, action } = toast;
+  const isOnLibrary = navigation.isReady() && navigation.getCurrentRoute()?.name === 'Library';
   return (
-    <View style={[styles.layer, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.layer, { top: insets.top + (isOnLibrary ? LIBRARY_TOP_OFFSET : TOP_OFFSET) }]}>
       <View role="status" style={[styles.toast, !action && styles.passive]}>
         <Text variant="control" color={FIXED_COLORS.white} style={styles.message}>
           {message}

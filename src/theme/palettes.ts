@@ -86,7 +86,22 @@ export const HIGHLIGHT_PALETTE: Record<HighlightColor, string> = {
   pink: '#FF4081',
 };
 
-export const COVER_COLORS = ['#0F766E', '#9D174D', '#1D4ED8', '#14532D', '#6D28D9', '#9A3412', '#334155'] as const;
+/** One for each region of the hue circle, and a neutral. */
+export const COVER_COLORS = [
+  '#991B1B',
+  '#B4480F',
+  '#854D0E',
+  '#3F6212',
+  '#14532D',
+  '#0F766E',
+  '#075985',
+  '#1D4ED8',
+  '#312E81',
+  '#5B21B6',
+  '#86198F',
+  '#9D174D',
+  '#334155',
+] as const;
 
 /** Colours that are the same in every theme. */
 export const FIXED_COLORS = {

@@ -34,12 +34,12 @@ export const LEGAL_TEXTS: Record<'privacy' | 'terms', LegalText> = {
       {
         icon: 'gift-outline',
         heading: 'Ads and allowances',
-        text: 'Ads come from our own server and are not chosen by what you read. To count allowances and rewards, it keeps a random identifier, your time zone and your usage counts, and sees your streak when you earn a reward. Network addresses are used briefly to limit abuse.',
+        text: 'Ads come from our own server and are not chosen by what you read. To count allowances and rewards, it keeps a random identifier, your usage counts by day and any ad that you report. It sees your time zone, and your streak when you earn a reward. Network addresses are used briefly to limit abuse.',
       },
       {
         icon: 'cloud-outline',
         heading: 'Account and Cloud Sync',
-        text: 'An account stores your email address and a hash of your password. Only when you turn on Cloud Sync are your documents, bookmarks, highlights, progress, goals, reading time and settings copied to it. Chats never are.',
+        text: 'An account stores your email address and a hash of your password. Only when you turn on Cloud Sync are your documents, bookmarks, highlights, progress, goals, reading time and settings copied to it. Chats never are. A highlight, bookmark or title that you delete is marked as deleted there, and erased with your account.',
       },
       {
         icon: 'diamond-outline',
@@ -49,7 +49,7 @@ export const LEGAL_TEXTS: Record<'privacy' | 'terms', LegalText> = {
       {
         icon: 'trash-outline',
         heading: 'Deleting your data',
-        text: '“Delete account and cloud data” in Settings removes everything in your account from our server within 30 days. The library on this phone stays.',
+        text: '“Delete account and cloud data” in Settings removes everything in your account from our server within 30 days. The store’s reference and dates for a subscription stay, unlinked from you, until it ends, so that a refunded purchase can’t be used again. The library on this phone stays.',
       },
     ],
   },

@@ -6,7 +6,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { openSignIn, useAccount } from '../../stores/account';
 import { useIsPremium } from '../../stores/entitlement';
-import { navigation } from '../../stores/navigation';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
 
@@ -18,7 +17,7 @@ function Identity({ avatar, title, detail }: { avatar: ReactNode; title: string;
         {avatar}
       </View>
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="row" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="detail" tone="textSecondary">
@@ -38,16 +37,11 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
   const tierName = isPremium ? 'Premium' : 'Standard';
 
   if (!account) {
+    const avatar = <Icon name="person-outline" size={20} color={colors.accent} />;
     return (
       <View style={styles.row}>
-        <View style={styles.identity}>
-          <Identity
-            avatar={<Icon name="person-outline" size={20} color={colors.accent} />}
-            title="Not signed in"
-            detail={tierName}
-          />
-        </View>
-        <Button label="Sign in" isCompact style={styles.action} onPress={openSignIn} />
+        <Identity avatar={avatar} title="Not signed in" detail={tierName} />
+        <Button label="Sign in" isCompact onPress={openSignIn} />
       </View>
     );
   }
@@ -57,45 +51,23 @@ export function AccountIdentity({ onPress }: { onPress?: () => void }): ReactEle
       {[...account.email][0]!.toUpperCase()}
     </Text>
   );
-  const identity = (
-    <Identity avatar={initial} title={account.email} detail={onPress ? `${tierName} · Manage account` : tierName} />
-  );
+  const identity = <Identity avatar={initial} title={account.email} detail={tierName} />;
+  if (!onPress) return <View style={styles.row}>{identity}</View>;
   return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          aria-label={`Account, ${account.email}, ${tierName}`}
-          feedback="dim"
-          onPress={() => onPress()}
-          style={styles.identity}
-        >
-          {identity}
-        </Touchable>
-      ) : (
-        <View style={styles.identity}>{identity}</View>
-      )}
-      <Button
-        label={isPremium ? 'Your plan' : 'Upgrade'}
-        variant="secondary"
-        isCompact
-        style={styles.action}
-        onPress={() => navigation.navigate('Premium')}
-      />
-    </View>
+    <Touchable
+      aria-label={`Account, ${account.email}, ${tierName}`}
+      feedback="dim"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {identity}
+      <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // When the email needs the width, the button fills a line of its own; otherwise the identity takes the spare width.
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
-  action: { flexGrow: 1 },
-  identity: { flexGrow: 1000, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   avatar: {
     width: 44,
     height: 44,
@@ -104,5 +76,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.accentSoft,
   },
-  texts: { flexShrink: 1, gap: 1 },
+  texts: { flex: 1, gap: 1 },
 }));

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetActions } from '../../components/Sheet';
 import { Notice } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import { passwordSchema } from '../../domain/credentials';
@@ -55,15 +55,14 @@ function DeleteAccountForm({ cloudOnlyCount, onDownloadAll, onDeleted, onClose }
       )}
       <PasswordField control={form.control} name="password" />
       <FailureNotice error={request.error} />
-      <View>
+      <SheetActions onCancel={onClose}>
         <Button
           label="Delete account"
           variant="destructive"
           isBusy={request.isPending}
           onPress={() => void submitForm()}
         />
-        <Button label="Cancel" variant="plain" onPress={onClose} />
-      </View>
+      </SheetActions>
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetActions } from '../../components/Sheet';
 import { Notice } from '../../components/StateView';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../stores/account';
@@ -43,10 +43,9 @@ export function SyncOptInSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
           detail="AI chats, your consent choices and downloaded voices"
         />
       </View>
-      <View>
+      <SheetActions cancelLabel="Not now" onCancel={onClose}>
         <Button label="Turn on sync" onPress={confirmOptIn} />
-        <Button label="Not now" variant="plain" onPress={onClose} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

@@ -5,8 +5,7 @@ import { IconButton } from '../../components/Button';
 import { ReportSheet } from '../../components/ReportSheet';
 import { Text } from '../../components/Text';
 import { formatAnswer, type AssistantMessage } from '../../domain/companion/messages';
-import type { ApiSchemas } from '../../services/api/client';
-import { callApi } from '../../stores/session';
+import { sendReport } from '../../stores/reports';
 import { reportError, showToast } from '../../stores/toasts';
 import { useTheme } from '../../theme/theme';
 import { SPACING } from '../../theme/tokens';
@@ -23,12 +22,6 @@ const REPORT_REASONS = [
 async function copyAnswer(answer: AssistantMessage): Promise<void> {
   await setStringAsync(formatAnswer(answer));
   showToast({ message: 'Answer copied' });
-}
-
-async function reportAnswer(answer: AssistantMessage, reason: ApiSchemas['Report']['reason']): Promise<void> {
-  const content = formatAnswer(answer).slice(0, MAX_REPORT_LENGTH);
-  await callApi((api) => api.POST('/reports', { body: { kind: 'aiAnswer', content, reason } }));
-  showToast({ message: 'Thank you. Your report was sent.' });
 }
 
 /** The accuracy note and the buttons under an answer. */
@@ -57,7 +50,9 @@ export function AnswerActions({ answer, onRepeat }: { answer: AssistantMessage; 
         title="Report this answer"
         message="This sends the answer and its quotations to Pagelark, where they’re kept for review. Your question isn’t sent."
         reasons={REPORT_REASONS}
-        onSubmit={(reason) => reportAnswer(answer, reason)}
+        onSubmit={(reason) =>
+          sendReport({ kind: 'aiAnswer', content: formatAnswer(answer).slice(0, MAX_REPORT_LENGTH), reason })
+        }
         onClose={() => setIsReporting(false)}
       />
     </View>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, ScrollView, View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { Divider } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { ChatKind } from '../../domain/companion/messages';
@@ -51,6 +52,9 @@ export function ChatView({
       {/* With little room above the keyboard, this part is clipped and the input is not. */}
       <View style={styles.body}>
         <ChatHeader documentId={documentId} title={title} passageLabel={passage?.label} />
+        <View style={styles.divider}>
+          <Divider />
+        </View>
         <ExchangeList chat={chat} hasSelection={selection !== null} />
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -97,6 +101,7 @@ export function ChatView({
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.sm, marginBottom: -SPACING.xs, overflow: 'hidden' },
+  divider: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
   accessories: { flexGrow: 0 },
   accessoryContent: { gap: SPACING.xs },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetActions } from '../../components/Sheet';
 import { MAX_PASSAGE_WORDS } from '../../domain/companion/passage';
 import { formatNumber } from '../../domain/formatting';
 import { getServices } from '../../services/Services';
@@ -52,10 +52,9 @@ export function DisclosureSheet({ isOpen, onCancel, onAccepted }: DisclosureShee
   return (
     <Sheet isOpen={isOpen} title="Before you ask AI" onClose={onCancel}>
       <DisclosurePoints />
-      <View>
+      <SheetActions onCancel={onCancel}>
         <Button label="Accept" onPress={() => acceptDisclosure().then(onAccepted, reportError)} />
-        <Button label="Cancel" variant="plain" onPress={onCancel} />
-      </View>
+      </SheetActions>
     </Sheet>
   );
 }

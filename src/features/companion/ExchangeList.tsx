@@ -40,7 +40,7 @@ export function ExchangeList({ chat, hasSelection }: { chat: Chat; hasSelection:
     const layoutKey = `${latest?.request.id}:${Math.round(layout.height)}`;
     if (layoutKey === revealedLayout.current) return;
     revealedLayout.current = layoutKey;
-    scrollRef.current?.scrollTo({ y: layout.y - SPACING.sm, animated: false });
+    scrollRef.current?.scrollTo({ y: layout.y - SPACING.md, animated: false });
   }
 
   return (
@@ -74,6 +74,6 @@ export function ExchangeList({ chat, hasSelection }: { chat: Chat; hasSelection:
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.md },
   empty: { flexGrow: 1, maxWidth: 300, alignSelf: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

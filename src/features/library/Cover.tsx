@@ -10,10 +10,11 @@ import { createThemedStyles } from '../../theme/theme';
 import { READING_FONT_FAMILIES } from '../../theme/tokens';
 
 const COVER_ASPECT_RATIO = 0.72;
+const MIN_FRAMED_WIDTH = 72;
 
 function chooseCoverColor(title: string): string {
-  const sum = Array.from(title).reduce((total, character) => total + character.codePointAt(0)!, 0);
-  return COVER_COLORS[sum % COVER_COLORS.length]!;
+  const hash = Array.from(title).reduce((total, character) => (total * 31 + character.codePointAt(0)!) >>> 0, 0);
+  return COVER_COLORS[hash % COVER_COLORS.length]!;
 }
 
 function getInitial(title: string): string {
@@ -26,9 +27,9 @@ export function Cover({ document, width }: { document: DocumentRecord; width: nu
   const styles = useStyles();
   const uri = useCoverUri(document.id);
   const fontSize = width * 0.42;
-  const backgroundColor = uri ? FIXED_COLORS.white : chooseCoverColor(document.title);
+  const fill = uri ? styles.page : { backgroundColor: chooseCoverColor(document.title) };
   return (
-    <View aria-hidden style={[styles.cover, { width, borderRadius: 5 + width / 20, backgroundColor }]}>
+    <View aria-hidden style={[styles.cover, { width, borderRadius: 5 + width / 20 }, fill]}>
       {uri ? (
         <Image
           source={uri}
@@ -40,6 +41,7 @@ export function Cover({ document, width }: { document: DocumentRecord; width: nu
       ) : (
         <>
           <View style={styles.spine} />
+          {width >= MIN_FRAMED_WIDTH && <View style={styles.frame} />}
           <Text
             color={FIXED_COLORS.white}
             allowFontScaling={false}
@@ -59,8 +61,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+  },
+  page: { borderWidth: 1, borderColor: applyOpacity(colors.textSecondary, 0.3), backgroundColor: FIXED_COLORS.white },
+  frame: {
+    position: 'absolute',
+    top: '7%',
+    right: '9%',
+    bottom: '7%',
+    left: '15%',
+    borderRadius: 3,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: applyOpacity(FIXED_COLORS.white, 0.3),
   },
   spine: {
     position: 'absolute',
@@ -70,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '7%',
     backgroundColor: applyOpacity(FIXED_COLORS.black, 0.18),
   },
-  initial: { fontFamily: READING_FONT_FAMILIES.Merriweather.bold },
+  // The margin centres it between the spine and the right edge.
+  initial: { marginLeft: '6%', fontFamily: READING_FONT_FAMILIES.Merriweather.bold },
 }));

@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/Progress';
+import { CaptionedProgress } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import type { LibraryEntry } from '../../domain/library';
@@ -56,13 +56,10 @@ function Detail({ summary }: { summary: EntrySummary }): ReactElement {
   );
 }
 
-function ReadingProgress({ summary }: { summary: EntrySummary }): ReactElement {
+function ReadingProgress({ summary: { percentage } }: { summary: EntrySummary }): ReactElement {
   return (
-    <View aria-hidden style={styles.progress}>
-      <ProgressBar label="Read" fraction={summary.percentage / 100} style={styles.fill} />
-      <Text variant="caption" tone="textSecondary" align="right" style={styles.percentage}>
-        {summary.percentage}%
-      </Text>
+    <View aria-hidden>
+      <CaptionedProgress label="Read" fraction={percentage / 100} caption={`${percentage}%`} />
     </View>
   );
 }
@@ -83,7 +80,7 @@ export function DocumentRow(props: ItemProps): ReactElement {
             <TypeBadges document={document} summary={summary} />
             <Detail summary={summary} />
           </View>
-          <ReadingProgress summary={summary} />
+          {!summary.hasProblem && <ReadingProgress summary={summary} />}
         </View>
       </Touchable>
       <IconButton
@@ -109,12 +106,12 @@ export function DocumentTile(props: ItemProps & { width: number }): ReactElement
     >
       <Cover document={document} width={props.width} />
       <ReadingProgress summary={summary} />
-      <Text variant="control" numberOfLines={2}>
-        {document.title}
-      </Text>
       <View style={styles.badges}>
         <TypeBadges document={document} summary={summary} />
       </View>
+      <Text variant="control" numberOfLines={3}>
+        {document.title}
+      </Text>
       <Detail summary={summary} />
     </Touchable>
   );
@@ -127,7 +124,4 @@ const styles = StyleSheet.create({
   tile: { alignSelf: 'center', gap: SPACING.xs, paddingVertical: SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   detail: { flexShrink: 1 },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  fill: { flex: 1 },
-  percentage: { minWidth: 34 },
 });

@@ -1,17 +1,26 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useBottomInset } from '../../components/bottomInset';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { StateView } from '../../components/StateView';
-import { formatCount } from '../../domain/formatting';
-import { filterLibraryEntries, findLastOpenedEntry, type LibraryEntry, type LibraryFilter } from '../../domain/library';
+import { findLastOpenedEntry, type LibraryEntry, type LibraryFilter } from '../../domain/library';
 import { CONTENT_MAX_WIDTH, SPACING } from '../../theme/tokens';
 import { DocumentActions } from './DocumentActions';
 import { DocumentRow, DocumentTile } from './DocumentItems';
 import { isShelfView } from './libraryPreferences';
 import { ResumeCard } from './ResumeCard';
+import { useLibraryMatches } from './useLibraryMatches';
 
 /** In points at normal text size, with the gap between tiles. */
 const MIN_TILE_WIDTH = 120;
@@ -41,9 +50,12 @@ export const DocumentList = memo(function DocumentList({
   onShowAll,
 }: DocumentListProps): ReactElement {
   const [menuDocumentId, setMenuDocumentId] = useState<string | null>(null);
-  const matches = useMemo(() => filterLibraryEntries(entries, filter, query), [entries, filter, query]);
+  const { matches, countLabel, loadMoreMatches } = useLibraryMatches(entries, filter, query);
   const lastOpened = useMemo(() => findLastOpenedEntry(entries), [entries]);
   const isSearching = query.trim() !== '';
+
+  const listRef = useRef<FlashListRef<LibraryEntry>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, query]);
 
   const isShelf = isShelfView.useValue();
   const { width, fontScale } = useWindowDimensions();
@@ -64,7 +76,10 @@ export const DocumentList = memo(function DocumentList({
     <>
       <FlashList
         key={columnCount}
+        ref={listRef}
         data={matches}
+        onEndReached={loadMoreMatches}
+        onEndReachedThreshold={2}
         numColumns={columnCount}
         keyExtractor={(entry) => entry.document.id}
         renderItem={renderItem}
@@ -77,7 +92,7 @@ export const DocumentList = memo(function DocumentList({
           <View style={styles.header}>
             {lastOpened && filter === 'all' && !isSearching && <ResumeCard document={lastOpened.document} />}
             {!isSearching && banner}
-            {matches.length > 0 && <Section title={formatCount(matches.length, 'document')} />}
+            {matches.length > 0 && <Section title={countLabel} />}
           </View>
         }
         ListEmptyComponent={
@@ -96,5 +111,5 @@ export const DocumentList = memo(function DocumentList({
 });
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
+  header: { gap: SPACING.sm + 2, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
 });

@@ -44,7 +44,7 @@ export function DocumentMenu({ document, onRename, onDelete, onClose }: Document
     });
   }
   items.push(
-    { icon: 'pencil-outline', title: 'Rename', onPress: onRename },
+    { icon: 'create-outline', title: 'Rename', onPress: onRename },
     { icon: 'trash-outline', title: 'Delete', isDestructive: true, onPress: onDelete },
   );
 
@@ -54,6 +54,7 @@ export function DocumentMenu({ document, onRename, onDelete, onClose }: Document
         <Row
           key={item.title}
           hasTile
+          trailing={null}
           {...item}
           onPress={() => {
             onClose();

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { StateView } from '../../components/StateView';
 import { navigation } from '../../stores/navigation';
 import { reportError } from '../../stores/toasts';
-import { COVER_COLORS, FIXED_COLORS } from '../../theme/palettes';
+import { ACCENTS, FIXED_COLORS } from '../../theme/palettes';
 import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
 import { pickAndAddPdfs } from './pdfBatch';
 
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 10,
   },
-  left: { left: 4, top: 22, backgroundColor: COVER_COLORS[0], transform: [{ rotate: '-12deg' }] },
-  right: { right: 4, top: 22, backgroundColor: COVER_COLORS[1], transform: [{ rotate: '12deg' }] },
+  left: { left: 4, top: 22, backgroundColor: ACCENTS.teal.light, transform: [{ rotate: '-12deg' }] },
+  right: { right: 4, top: 22, backgroundColor: ACCENTS.rose.light, transform: [{ rotate: '12deg' }] },
   front: { width: 92, height: 130, boxShadow: FLOATING_SHADOW },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { ProgressBar } from '../../components/Progress';
+import { CaptionedProgress } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { formatReadingTime } from '../../domain/formatting';
 import type { DocumentRecord } from '../../domain/records';
@@ -64,12 +64,7 @@ export function ResumeCard({ document }: { document: DocumentRecord }): ReactEle
           <Text variant="heading" numberOfLines={2}>
             {document.title}
           </Text>
-          <View style={styles.progress}>
-            <ProgressBar label="Read" fraction={fraction} style={styles.bar} />
-            <Text variant="caption" tone="textSecondary">
-              {fraction < 1 ? remaining : 'Finished'}
-            </Text>
-          </View>
+          <CaptionedProgress label="Read" fraction={fraction} caption={fraction < 1 ? remaining : 'Finished'} />
           {isSideBySide && actions}
         </View>
       </View>
@@ -82,8 +77,6 @@ const styles = StyleSheet.create({
   card: { padding: SPACING.md, gap: SPACING.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1, gap: SPACING.xs },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  bar: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: -SPACING.xs },
   action: { flexGrow: 1 },
 });

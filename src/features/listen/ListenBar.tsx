@@ -18,7 +18,7 @@ import {
 import { useSetting } from '../../stores/settings';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/tokens';
-import { ListenSummary } from './ListenSummary';
+import { ListenProgress, ListenSummary } from './ListenSummary';
 import { RateSheet, formatRate } from './RateSheet';
 import { SleepTimer } from './SleepTimer';
 import { useIsOnTabs } from './useIsOnTabs';
@@ -95,6 +95,7 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
             onPress={stopListening}
           />
         </View>
+        <ListenProgress documentId={props.documentId} />
         {!!failureMessage && <Notice isError message={failureMessage} />}
         <ListenControls status={props.status} />
       </View>
@@ -118,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
+    paddingBottom: SPACING.sm,
     borderRadius: RADII.player,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -27,12 +27,22 @@ function showDocument(documentId: string): void {
   if (!isOpen) navigation.navigate('Reader', { documentId }, { pop: true });
 }
 
-/** The title, progress and remaining minutes. Pressing it returns to the document. */
+function useListenedPercentage(documentId: string): number {
+  const wordCount = Math.max(1, documents.useRow(documentId)?.wordCount ?? 0);
+  const isFinished = useListening(({ status }) => status === 'finished');
+  return useSpokenMark(({ mark }) => (isFinished ? 100 : Math.floor((100 * (mark?.wordIndex ?? 0)) / wordCount)));
+}
+
+export function ListenProgress({ documentId }: { documentId: string }): ReactElement {
+  return <ProgressBar label="Listened" fraction={useListenedPercentage(documentId) / 100} style={styles.bar} />;
+}
+
+/** The title and the remaining minutes. Pressing it returns to the document. */
 export function ListenSummary({ documentId }: { documentId: string }): ReactElement {
-  const { title = '', wordCount = 0 } = documents.useRow(documentId) ?? {};
+  const title = documents.useRow(documentId)?.title ?? '';
   const isFinished = useListening(({ status }) => status === 'finished');
   const isPreparing = useSpokenMark(({ mark }) => mark === null);
-  const percentage = useSpokenMark(({ mark }) => Math.floor((100 * (mark?.wordIndex ?? 0)) / Math.max(1, wordCount)));
+  const percentage = useListenedPercentage(documentId);
   const remainingTime = describeRemainingTime(useAllowanceValue(getShownSeconds));
   const counter = useIsPremium() ? `${percentage}%` : remainingTime;
   const detail = isFinished ? 'Finished' : isPreparing ? 'Preparing the text…' : counter;
@@ -47,31 +57,15 @@ export function ListenSummary({ documentId }: { documentId: string }): ReactElem
       <Text variant="control" numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {title}
       </Text>
-      <View style={styles.progress}>
-        <ProgressBar label="Listened" fraction={isFinished ? 1 : percentage / 100} style={styles.bar} />
-        <Text
-          variant="caption"
-          tone="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.detail}
-        >
-          {detail}
-        </Text>
-      </View>
+      <Text variant="caption" tone="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.detail}>
+        {detail}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingLeft: SPACING.xs,
-    paddingTop: SPACING.xs,
-  },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  bar: { flex: 1, minWidth: SPACING.lg },
-  detail: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  summary: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: SPACING.xs },
+  bar: { marginHorizontal: SPACING.xs, marginBottom: SPACING.xs },
+  detail: { fontVariant: ['tabular-nums'] },
 });

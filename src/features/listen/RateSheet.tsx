@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
-import { playSelectionHaptic } from '../../components/haptics';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Sheet } from '../../components/Sheet';
 import { SPEECH_RATE_RANGE } from '../../domain/settings';
 import { setSpeechRate } from '../../stores/listening';
 import { useSetting } from '../../stores/settings';
-import { SPACING } from '../../theme/tokens';
 
 const { minimum, maximum, step } = SPEECH_RATE_RANGE;
 const RATES = Array.from({ length: (maximum - minimum) / step + 1 }, (_, index) => minimum + index * step);
@@ -19,33 +16,15 @@ export function RateSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () =>
   const chosenRate = useSetting('speechRate');
   return (
     <Sheet isOpen={isOpen} title="Listening speed" onClose={onClose}>
-      <View role="radiogroup" aria-label="Listening speed" style={styles.rates}>
-        {RATES.map((rate) => (
-          <Chip
-            key={rate}
-            role="radio"
-            label={formatRate(rate)}
-            isSelected={rate === chosenRate}
-            style={styles.rate}
-            onPress={() => {
-              playSelectionHaptic();
-              setSpeechRate(rate);
-              onClose();
-            }}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label="Listening speed"
+        options={RATES.map((rate) => ({ value: rate, label: formatRate(rate) }))}
+        value={chosenRate}
+        onChange={(rate) => {
+          setSpeechRate(rate);
+          onClose();
+        }}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rates: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
-  rate: { minWidth: '22%' },
-});

@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
@@ -62,20 +64,17 @@ export function SleepTimer(): ReactElement {
       </Touchable>
       <Sheet isOpen={isOpen} title="Sleep timer" onClose={() => setIsOpen(false)}>
         <Text tone="textSecondary">{minutes > 0 ? `${remaining}.` : 'Pause listening after:'}</Text>
-        <View>
+        <RowCard>
           {SLEEP_MINUTES.map((option) => (
             <Row
               key={option}
-              icon="moon-outline"
               title={formatCount(option, 'minute')}
               trailing={null}
               onPress={() => chooseMinutes(option)}
             />
           ))}
-          {minutes > 0 && (
-            <Row icon="close-circle-outline" title="Turn off" trailing={null} onPress={() => chooseMinutes(null)} />
-          )}
-        </View>
+        </RowCard>
+        {minutes > 0 && <Button label="Turn off" variant="secondary" onPress={() => chooseMinutes(null)} />}
       </Sheet>
     </>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, View, useWindowDimensions } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { Gradient } from '../../components/Gradient';
@@ -10,7 +10,7 @@ import { clampNumber } from '../../domain/numbers';
 import { hasFinishedOnboarding, onboardingTheme } from '../../stores/settings';
 import { reportError } from '../../stores/toasts';
 import { createThemedStyles } from '../../theme/theme';
-import { RADII, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { CONTENT_MAX_WIDTH, RADII, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { ModesIllustration, RightsIllustration, StorageIllustration, ThemeIllustration } from './illustrations';
 
 const STEPS = [
@@ -29,7 +29,7 @@ const STEPS = [
     title: 'Bring what’s yours to read',
     message: 'Add only what you own or are allowed to use. Pagelark never gets round paywalls, DRM or sign-ins.',
   },
-  { Illustration: ThemeIllustration, title: 'Choose your look', message: 'You can change it any time in Settings.' },
+  { Illustration: ThemeIllustration, title: 'Choose your look', message: 'Change it any time in Settings.' },
 ];
 const THEME_STEP_INDEX = STEPS.length - 1;
 
@@ -42,6 +42,8 @@ export function OnboardingScreen(): ReactElement {
   const [stepIndex, setStepIndex] = useState(0);
   const theme = onboardingTheme.useValue();
   const { Illustration, title, message } = STEPS[stepIndex]!;
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= CONTENT_MAX_WIDTH;
   const isThemeStep = stepIndex === THEME_STEP_INDEX;
 
   const moveStep = (distance: number): void => setStepIndex(clampNumber(stepIndex + distance, 0, THEME_STEP_INDEX));
@@ -66,6 +68,11 @@ export function OnboardingScreen(): ReactElement {
   );
   const footer = (
     <>
+      {isThemeStep && (
+        <View style={styles.themes}>
+          <ThemePicker value={theme} onChange={(chosen) => onboardingTheme.set(chosen).catch(reportError)} />
+        </View>
+      )}
       <View role="img" aria-label={`Step ${stepIndex + 1} of ${STEPS.length}`} style={styles.dots}>
         {STEPS.map((step, index) => (
           <View key={step.title} style={[styles.dot, index === stepIndex && styles.currentDot]} />
@@ -86,18 +93,15 @@ export function OnboardingScreen(): ReactElement {
       >
         <View collapsable={false} style={styles.step}>
           <Gradient aria-hidden style={styles.picture}>
-            <View style={styles.illustration}>
+            <View style={[styles.illustration, isTablet && styles.enlarged]}>
               <Illustration />
             </View>
           </Gradient>
-          <View aria-live="polite" style={styles.texts}>
+          <View aria-live="polite" style={[styles.texts, !isThemeStep && styles.evenTexts]}>
             <Text role="heading" variant="display">
               {title}
             </Text>
             <Text tone="textSecondary">{message}</Text>
-            {isThemeStep && (
-              <ThemePicker value={theme} onChange={(chosen) => onboardingTheme.set(chosen).catch(reportError)} />
-            )}
           </View>
         </View>
       </GestureDetector>
@@ -110,15 +114,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   step: { flexGrow: 1, gap: SPACING.xl, marginTop: -SPACING.md },
   picture: {
     flexGrow: 1,
-    maxHeight: 520,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: -6,
     padding: SPACING.xl,
     borderRadius: RADII.sheet,
   },
-  illustration: { width: '100%', maxWidth: 320, gap: SPACING.md },
-  texts: { minHeight: 160, gap: SPACING.md, paddingHorizontal: SPACING.sm },
+  illustration: { width: '100%', maxWidth: 320, gap: SPACING.lg },
+  enlarged: { marginVertical: SPACING.xxl * 2, transform: [{ scale: 1.5 }] },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.sm },
+  // Keeps the picture the same height from one step to the next.
+  evenTexts: { minHeight: 144 },
+  themes: { marginBottom: SPACING.md, paddingHorizontal: SPACING.sm },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: SPACING.md },
   dot: { width: 7, height: 7, borderRadius: RADII.pill, backgroundColor: colors.border },
   currentDot: { width: 22, backgroundColor: colors.accent },

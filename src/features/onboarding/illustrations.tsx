@@ -127,8 +127,7 @@ export function ThemeIllustration(): ReactElement {
         Where I Lived
       </CardText>
       <CardText color={colors.text} style={styles.pageProse}>
-        I went to the woods because I wished to live deliberately, to front only the essential facts of life, and see if
-        I could not learn what it had to teach.
+        I went to the woods because I wished to live deliberately, to front only the essential facts of life.
       </CardText>
     </View>
   );
@@ -136,7 +135,7 @@ export function ThemeIllustration(): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 72,
+    minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -13,7 +13,7 @@ export function PlansPlaceholder({ error, onRetry }: { error: Error | null; onRe
   if (!error) {
     return (
       <Card style={styles.card}>
-        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+        <ActivityIndicator accessibilityLabel="Loading" color={colors.accent} />
         <Text variant="detail" tone="textSecondary">
           Getting prices from the store…
         </Text>

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { RowCard, Section } from '../../components/Card';
 import { Header, HeaderAction } from '../../components/Header';
 import { ScrollScreen } from '../../components/Screen';
@@ -18,6 +19,9 @@ import { PlanPicker } from './PlanPicker';
 import { PlansPlaceholder } from './PlansPlaceholder';
 import { ManageSubscriptionRow, SubscriptionStatus } from './SubscriptionStatus';
 
+/** Below this height, in points at normal text size, the plans come first so that they are visible beside Subscribe. */
+const TABLE_FIRST_HEIGHT = 800;
+
 function PremiumHeader({ onRestore }: { onRestore?: () => void }): ReactElement {
   const restoreAction = onRestore && <HeaderAction label="Restore purchases" text="Restore" onPress={onRestore} />;
   return <Header title="Premium" onBack={() => navigation.goBack()} actions={restoreAction} />;
@@ -33,6 +37,8 @@ function OfferScreen(): ReactElement {
     onSuccess: (outcome) => outcome === 'active' && showToast({ message: 'Welcome to Premium' }),
   });
   const plan = plans.data?.find(({ id }) => id === chosenId) ?? plans.data?.[0];
+  const { height, fontScale } = useWindowDimensions();
+  const isTableFirst = height / fontScale >= TABLE_FIRST_HEIGHT;
   const isRestoring = checkout.isPending && checkout.variables === billingService.restore;
 
   function startCheckout(action: () => Promise<BillingOutcome>): void {
@@ -66,12 +72,13 @@ function OfferScreen(): ReactElement {
       ) : (
         <SubscriptionStatus entitlement={entitlement} />
       )}
-      <ComparisonTable />
+      {isTableFirst && <ComparisonTable />}
       {plans.data && plan ? (
         <PlanPicker plans={plans.data} selectedId={plan.id} disabled={checkout.isPending} onSelect={setChosenId} />
       ) : (
         <PlansPlaceholder error={plans.isFetching ? null : plans.error} onRetry={plans.refetch} />
       )}
+      {!isTableFirst && <ComparisonTable />}
       {/* A subscription that is paused, or whose payment failed, is put right in the store. */}
       {entitlement.validUntil !== null && (
         <RowCard>

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { AdCreative } from '../../services/ads';
@@ -15,24 +17,14 @@ import { ReportAdSheet } from './ReportAdSheet';
 
 function BannerCard({ creative }: { creative: AdCreative }): ReactElement {
   const { colors } = useTheme();
-  const [isReporting, setIsReporting] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'options' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const offerAdFreeTime = (): void => {
+    closeSheet();
+    openLimitSheet('adFree');
+  };
   return (
     <Card role="group" aria-label="Ad" style={styles.card}>
-      <View style={styles.header}>
-        <Badge label="Ad" tone={{ foreground: colors.textSecondary, background: colors.muted }} />
-        <Text variant="caption" tone="textSecondary" numberOfLines={1} style={styles.advertiser}>
-          {creative.advertiser}
-        </Text>
-        <Button label="Hide ads" variant="link" isCompact onPress={() => openLimitSheet('adFree')} />
-        <IconButton
-          icon="flag-outline"
-          label="Report this ad"
-          size={17}
-          color={colors.textSecondary}
-          onPress={() => setIsReporting(true)}
-        />
-        <IconButton icon="close" label="Close ad" size={20} color={colors.textSecondary} onPress={dismissBanner} />
-      </View>
       <Touchable
         role="link"
         aria-label={`${creative.headline}. ${creative.action}`}
@@ -40,20 +32,32 @@ function BannerCard({ creative }: { creative: AdCreative }): ReactElement {
         onPress={() => openAdTarget(creative)}
         style={styles.content}
       >
-        <AdArtwork creative={creative} size={44} />
+        <AdArtwork creative={creative} size={40} />
         <View style={styles.texts}>
-          <Text variant="row">{creative.headline}</Text>
-          <Text variant="control" tone="accent">
-            {creative.action}
-          </Text>
+          <Text variant="control">{creative.headline}</Text>
+          <View style={styles.details}>
+            <Badge label="Ad" tone={{ foreground: colors.textSecondary, background: colors.muted }} />
+            <Text variant="caption" tone="accent">
+              {creative.action}
+            </Text>
+          </View>
         </View>
       </Touchable>
-      <ReportAdSheet
-        creative={creative}
-        isOpen={isReporting}
-        onClose={() => setIsReporting(false)}
-        onSent={dismissBanner}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Ad options"
+        size={18}
+        color={colors.textSecondary}
+        onPress={() => setOpenSheet('options')}
       />
+      <IconButton icon="close" label="Close ad" size={20} color={colors.textSecondary} onPress={dismissBanner} />
+      <Sheet isOpen={openSheet === 'options'} title={`Ad from ${creative.advertiser}`} onClose={closeSheet}>
+        <View>
+          <Row hasTile icon="eye-off-outline" title="Hide ads" onPress={offerAdFreeTime} />
+          <Row hasTile icon="flag-outline" title="Report this ad" onPress={() => setOpenSheet('report')} />
+        </View>
+      </Sheet>
+      <ReportAdSheet creative={creative} isOpen={openSheet === 'report'} onClose={closeSheet} onSent={dismissBanner} />
     </Card>
   );
 }
@@ -65,9 +69,15 @@ export function BannerAd(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingRight: 0, paddingBottom: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  advertiser: { flex: 1, marginLeft: SPACING.sm },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingRight: SPACING.lg },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+  },
   texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

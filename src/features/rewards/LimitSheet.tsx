@@ -115,7 +115,7 @@ export function LimitSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: 6 },
+  summary: { alignItems: 'center', gap: 6, marginTop: SPACING.xs },
   title: { marginTop: SPACING.sm },
-  actions: { gap: SPACING.sm, marginTop: SPACING.xs },
+  actions: { gap: SPACING.sm, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
 });

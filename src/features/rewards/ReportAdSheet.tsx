@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { ReportSheet } from '../../components/ReportSheet';
 import type { AdCreative } from '../../services/ads';
 import type { ApiSchemas } from '../../services/api/client';
-import { callApi } from '../../stores/session';
-import { showToast } from '../../stores/toasts';
+import { sendReport } from '../../stores/reports';
 
 type Reason = ApiSchemas['Report']['reason'];
 
@@ -21,18 +20,13 @@ interface ReportAdSheetProps {
 }
 
 export function ReportAdSheet({ creative, isOpen, onClose, onSent }: ReportAdSheetProps): ReactElement {
-  async function sendReport(reason: Reason): Promise<void> {
-    await callApi((api) => api.POST('/reports', { body: { kind: 'ad', content: creative.id, reason } }));
-    showToast({ message: 'Thanks. Your report has been sent.' });
-    onSent?.();
-  }
   return (
     <ReportSheet
       isOpen={isOpen}
       title="Report this ad"
       message={`What’s wrong with this ad from ${creative.advertiser}?`}
       reasons={REASONS}
-      onSubmit={sendReport}
+      onSubmit={(reason) => sendReport({ kind: 'ad', content: creative.id, reason }).then(onSent)}
       onClose={onClose}
     />
   );

@@ -36,7 +36,7 @@ export function AccentPicker(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', marginLeft: 'auto', marginRight: -6, marginVertical: -4 },
+  options: { flexDirection: 'row', marginLeft: 'auto', marginRight: -8, marginVertical: -4 },
   option: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADII.pill },
   swatch: { width: 26, height: 26, borderRadius: RADII.pill },

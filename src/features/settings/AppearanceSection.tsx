@@ -32,7 +32,9 @@ export function AppearanceSection(): ReactElement {
         </View>
         <View style={styles.accents}>
           <Icon name="color-palette-outline" color={colors.accent} />
-          <Text variant="row">Colour</Text>
+          <Text variant="row" style={styles.accentLabel}>
+            Colour
+          </Text>
           <AccentPicker />
         </View>
         <Row
@@ -63,7 +65,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    rowGap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  accentLabel: { marginLeft: SPACING.md },
 });

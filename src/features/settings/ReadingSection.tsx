@@ -24,7 +24,7 @@ function DefaultSpeedControl(): ReactElement {
         onCommit={(value) => setSetting('defaultWpm', value)}
       />
       <Text variant="detail" tone="textSecondary" align="center">
-        Most people read about 240 words a minute on the page.
+        Most people read about 240 words a minute.
       </Text>
     </>
   );
@@ -55,7 +55,7 @@ export function ReadingSection(): ReactElement {
           isOn={useSetting('skipCitations')}
           onChange={(isOn) => setSetting('skipCitations', isOn)}
         />
-        <Row icon="mic-outline" title="Voices" onPress={() => navigation.navigate('Voices')} />
+        <Row icon="mic-outline" title="Offline voices" onPress={() => navigation.navigate('Voices')} />
       </RowCard>
       <Sheet isOpen={isSpeedOpen} title="Default speed" onClose={() => setIsSpeedOpen(false)}>
         <DefaultSpeedControl />

@@ -10,17 +10,23 @@ import { ReadingSection } from './ReadingSection';
 interface SettingsScreenProps {
   /** The account and sync card, at the top. */
   account?: ReactNode;
-  /** Other features' sections, after Reading. */
-  children?: ReactNode;
+  /** The row that leads to Premium. */
+  premium?: ReactNode;
+  /** The AI companion's section. */
+  companion?: ReactNode;
 }
 
-export function SettingsScreen({ account, children }: SettingsScreenProps): ReactElement {
+export function SettingsScreen({ account, premium, companion }: SettingsScreenProps): ReactElement {
   return (
     <ScrollScreen header={<Header title="Settings" />}>
       {account}
+      <RowCard>
+        {premium}
+        <Row icon="hourglass-outline" title="Today’s allowances" onPress={() => navigation.navigate('Allowances')} />
+      </RowCard>
       <AppearanceSection />
       <ReadingSection />
-      {children}
+      {companion}
       <Section title="Pagelark">
         <RowCard>
           <Row

@@ -41,6 +41,7 @@ export function PaceCard({ session }: { session: SpeedSession }): ReactElement {
           options={WORDS_PER_FLASH_OPTIONS}
           value={useSetting('wordsPerFlash')}
           onChange={(value) => session.setWordsPerFlash(value)}
+          style={styles.segments}
         />
       </View>
     </Card>
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.md, borderRadius: RADII.player },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   unit: { letterSpacing: 0 },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
+  segments: { flexGrow: 1, maxWidth: 168 },
 });

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { playSelectionHaptic } from '../../components/haptics';
 import { Icon, type IconName } from '../../components/Icon';
 import { PlayButton } from '../../components/PlayButton';
-import { ProgressBar } from '../../components/Progress';
+import { CaptionedProgress } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { JUMP_WORD_COUNT, type SpeedSession } from '../../stores/playback/SpeedSession';
@@ -16,14 +16,7 @@ function ReadingProgress({ session }: { session: SpeedSession }): ReactElement {
   const percentage = useStore(session.state, ({ status, position }) =>
     status === 'finished' ? 100 : Math.floor((100 * (position?.wordIndex ?? 0)) / session.wordCount),
   );
-  return (
-    <View style={styles.progress}>
-      <ProgressBar label="Read" fraction={percentage / 100} style={styles.bar} />
-      <Text variant="detail" tone="textSecondary" align="right" style={styles.percentage}>
-        {percentage}%
-      </Text>
-    </View>
-  );
+  return <CaptionedProgress label="Read" fraction={percentage / 100} caption={`${percentage}%`} />;
 }
 
 function SideButton({
@@ -77,9 +70,6 @@ export function TransportControls({ session }: { session: SpeedSession }): React
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.md },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  bar: { flex: 1 },
-  percentage: { minWidth: 36, fontVariant: ['tabular-nums'] },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
   sideButton: { minWidth: 88, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { FormField } from '../../components/FormField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -53,19 +53,16 @@ export function GoalForm({ goal, isActive, onSaved, onToggle, onDelete }: GoalFo
     <>
       <SegmentedControl label="Goal type" options={TYPE_OPTIONS} value={type} onChange={setType} />
       <FormField control={control} name="target" label={TYPE_TEXTS[type].label} inputMode="numeric" selectTextOnFocus />
-      <View role="radiogroup" aria-label="Suggested targets" style={styles.row}>
-        {SUGGESTED_TARGETS.map((suggestion) => (
-          <Chip
-            key={suggestion}
-            role="radio"
-            label={String(suggestion)}
-            accessibilityLabel={describeGoal({ type, target: suggestion })}
-            isSelected={suggestion === target}
-            onPress={() => setValue('target', String(suggestion), { shouldValidate: true })}
-            style={styles.fill}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label="Suggested targets"
+        options={SUGGESTED_TARGETS.map((value) => ({
+          value,
+          label: String(value),
+          accessibilityLabel: describeGoal({ type, target: value }),
+        }))}
+        value={target}
+        onChange={(value) => setValue('target', String(value), { shouldValidate: true })}
+      />
       <Text variant="detail" tone="textSecondary">
         {TYPE_TEXTS[type].explanation}
       </Text>

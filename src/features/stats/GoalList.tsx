@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  addButton: { marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+  addButton: { marginRight: -SPACING.lg, marginVertical: -SPACING.xs },
 });

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { RowCard, Section } from '../../components/Card';
+import { RowCard } from '../../components/Card';
+import { Header } from '../../components/Header';
 import { Row } from '../../components/Row';
+import { ScrollScreen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { Allowance, AllowanceKind } from '../../domain/allowances/limits';
 import { formatCountdown, formatMinutes } from '../../domain/formatting';
 import { getAdFreeMinutes, useAllowance, useAllowanceValue } from '../../stores/allowances';
 import { useIsPremium } from '../../stores/entitlement';
 import { openLimitSheet } from '../../stores/limitSheet';
+import type { ScreenProps } from '../../stores/navigation';
 import { ALLOWANCE_LABELS } from './limitTexts';
 
 const LISTED_KINDS: AllowanceKind[] = [
@@ -39,20 +42,22 @@ function AdFreeRow(): ReactElement {
   return <Row title={label} icon={icon} value={value} onPress={() => openLimitSheet('adFree')} />;
 }
 
-/** The Settings section. For a Standard user each row leads to its reward. */
-export function AllowancesCard(): ReactElement {
+/** For a Standard user each row leads to its reward. */
+export function AllowancesScreen({ navigation }: ScreenProps<'Allowances'>): ReactElement {
   const isPremium = useIsPremium();
   return (
-    <Section title="Today’s allowances">
+    <ScrollScreen header={<Header title="Allowances" onBack={navigation.goBack} />}>
       <RowCard>
         {LISTED_KINDS.map((kind) => (
           <AllowanceRow key={kind} kind={kind} isPremium={isPremium} />
         ))}
         {!isPremium && <AdFreeRow />}
       </RowCard>
-      <Text variant="caption" tone="textSecondary">
-        {isPremium ? 'Daily allowances renew at midnight.' : 'Time and AI renew at midnight. Tap one to earn more.'}
+      <Text variant="detail" tone="textSecondary" align="center">
+        {isPremium
+          ? 'Daily allowances renew at midnight.'
+          : 'Time and AI renew at midnight.\nTap an allowance to earn more.'}
       </Text>
-    </Section>
+    </ScrollScreen>
   );
 }
