@@ -2,14 +2,15 @@ import { addArticle, expect, getButton, getSheet, openApp, openTab, restartApp, 
 
 const getBanner = (page) => page.getByRole('group', { name: 'Ad', exact: true });
 
-async function openSettings(page, adOutcome = 'earned') {
+async function openAllowances(page, adOutcome = 'earned') {
   await openApp(page);
   await page.evaluate((outcome) => pagelark.ads.setOutcome(outcome), adOutcome);
   await openTab(page, 'Settings');
+  await getButton(page, 'Today’s allowances').click();
 }
 
 test('all seven rewards can be earned', async ({ page }) => {
-  await openSettings(page);
+  await openAllowances(page);
   for (const [allowance, reward, expected] of [
     ['Speed reading', '+10 minutes', '15 min left'],
     ['Listening', '+15 minutes', '45 min left'],
@@ -26,7 +27,7 @@ test('all seven rewards can be earned', async ({ page }) => {
 });
 
 test('a reward whose reply is lost is collected once, after a restart', async ({ page }) => {
-  await openSettings(page);
+  await openAllowances(page);
   await page.route('**/rewards/redeem', async (route) => {
     await route.fetch();
     await route.abort();
@@ -40,6 +41,7 @@ test('a reward whose reply is lost is collected once, after a restart', async ({
   await restartApp(page);
   await retry;
   await openTab(page, 'Settings');
+  await getButton(page, 'Today’s allowances').click();
   await expect(getButton(page, 'AI messages, 4 of 4 left')).toBeVisible();
 });
 
@@ -48,6 +50,7 @@ test('ad-free time hides the banner until it ends', async ({ page }) => {
   await openApp(page);
   await page.evaluate(() => pagelark.ads.setOutcome('earned'));
   await addArticle(page, 'Tides', ['The tide turns twice a day.']);
+  await getButton(page, 'Ad options').click();
   await getButton(page, 'Hide ads').click();
   await getButton(page, /^Watch ad/).click();
   await getSheet(page, 'Ad-free time allowance').waitFor({ state: 'detached' });
@@ -67,7 +70,7 @@ test('the banner is hidden while listening', async ({ page }) => {
 });
 
 test('Upgrade closes the sheet and opens Premium', async ({ page }) => {
-  await openSettings(page);
+  await openAllowances(page);
   await getButton(page, /^AI summaries, /).click();
   const sheet = getSheet(page, 'AI summaries allowance');
   await sheet.getByRole('button', { name: 'Upgrade' }).click();
@@ -78,6 +81,7 @@ test('Upgrade closes the sheet and opens Premium', async ({ page }) => {
 test('a reported banner is sent to the server and closed', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Stats');
+  await getButton(page, 'Ad options').click();
   await getButton(page, 'Report this ad').click();
   await page.getByRole('radio', { name: 'Something else' }).click();
   await getButton(page, 'Send report').click();

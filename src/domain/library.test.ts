@@ -1,4 +1,4 @@
-import { createLibraryEntries, filterLibraryEntries, formatOpenedDate } from './library';
+import { createLibraryEntries, filterLibraryEntries, formatOpenedDate, searchLibraryEntries } from './library';
 
 const DOCUMENTS = [
   { id: 'a', title: 'Résumé 10', type: 'pdf', createdAt: 1, isInLibrary: true, speedEnabled: true },
@@ -18,17 +18,23 @@ it.each([
 });
 
 it.each([
-  ['pdf', '', 'ca'],
-  ['article', '', 'b'],
-  ['speed', '', 'a'],
-  ['all', 'RESUME', 'ba'],
-  ['all', ' 10 résumé ', 'a'],
-  ['all', 'strasse', 'c'],
-  ['all', '.*', ''],
-])('filters by %s and the query %j', (filter, query, expectedIds) => {
-  expect(joinIds(filterLibraryEntries(createLibraryEntries(DOCUMENTS, VISITS, 'added'), filter, query))).toBe(
-    expectedIds,
-  );
+  ['pdf', 'ca'],
+  ['article', 'b'],
+  ['speed', 'a'],
+])('filters by %s', (filter, expectedIds) => {
+  expect(joinIds(filterLibraryEntries(createLibraryEntries(DOCUMENTS, VISITS, 'added'), filter))).toBe(expectedIds);
+});
+
+it.each([
+  ['RESUME', 9, 'ba'],
+  ['RESUME', 1, 'b'],
+  [' 10 résumé ', 9, 'a'],
+  ['strasse', 9, 'c'],
+  ['.*', 9, ''],
+  ['', 2, 'cb'],
+])('searches for %j with a limit of %d', (query, limit, expectedIds) => {
+  const entries = createLibraryEntries(DOCUMENTS, VISITS, 'added');
+  expect(joinIds(searchLibraryEntries(entries, query, limit))).toBe(expectedIds);
 });
 
 it.each([

@@ -47,18 +47,21 @@ export function createLibraryEntries(
     .sort(COMPARATORS[sort]);
 }
 
-/** Keeps the entries that match the filter and whose title has every word of the query, ignoring case and accents. */
-export function filterLibraryEntries(
-  entries: readonly LibraryEntry[],
-  filter: LibraryFilter,
-  query: string,
-): LibraryEntry[] {
-  const terms = foldText(query).split(/\s+/).filter(Boolean);
+export function filterLibraryEntries(entries: readonly LibraryEntry[], filter: LibraryFilter): LibraryEntry[] {
   return entries.filter(
-    ({ document, foldedTitle }) =>
-      (filter === 'all' || (filter === 'speed' ? document.speedEnabled : document.type === filter)) &&
-      terms.every((term) => foldedTitle.includes(term)),
+    ({ document }) => filter === 'all' || (filter === 'speed' ? document.speedEnabled : document.type === filter),
   );
+}
+
+/** The first `limit` entries whose title has every word of `query`, ignoring case and accents. */
+export function searchLibraryEntries(entries: readonly LibraryEntry[], query: string, limit: number): LibraryEntry[] {
+  const terms = foldText(query).split(/\s+/).filter(Boolean);
+  const matches: LibraryEntry[] = [];
+  for (const entry of entries) {
+    if (matches.length === limit) break;
+    if (terms.every((term) => entry.foldedTitle.includes(term))) matches.push(entry);
+  }
+  return matches;
 }
 
 export function findLastOpenedEntry(entries: readonly LibraryEntry[]): LibraryEntry | undefined {

@@ -13,6 +13,7 @@ import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { PremiumScreen } from '../features/premium/PremiumScreen';
 import { SpeedReaderScreen } from '../features/speed-reader/SpeedReaderScreen';
 import { ReaderScreen } from '../features/reader/ReaderScreen';
+import { AllowancesScreen } from '../features/rewards/AllowancesScreen';
 import { VoicesScreen } from '../features/voices/VoicesScreen';
 import type { RouteParams } from '../stores/navigation';
 import { hasFinishedOnboarding } from '../stores/settings';
@@ -41,6 +42,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Allowances" component={AllowancesScreen} />
       <Stack.Screen name="Premium" component={PremiumScreen} />
       <Stack.Screen name="Voices" component={VoicesScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

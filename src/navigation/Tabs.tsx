@@ -5,8 +5,7 @@ import { AccountCard } from '../features/account/AccountCard';
 import { CompanionSection } from '../features/companion/CompanionSection';
 import { openAddSheet } from '../features/library/AddSheet';
 import { LibraryScreen } from '../features/library/LibraryScreen';
-import { PremiumSection } from '../features/premium/PremiumSection';
-import { AllowancesCard } from '../features/rewards/AllowancesCard';
+import { PremiumRow } from '../features/premium/PremiumRow';
 import { BannerAd } from '../features/rewards/BannerAd';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
@@ -25,13 +24,7 @@ function StatsTab(): ReactElement {
 }
 
 function SettingsTab(): ReactElement {
-  return (
-    <SettingsScreen account={<AccountCard />}>
-      <CompanionSection />
-      <PremiumSection />
-      <AllowancesCard />
-    </SettingsScreen>
-  );
+  return <SettingsScreen account={<AccountCard />} premium={<PremiumRow />} companion={<CompanionSection />} />;
 }
 
 export function Tabs(): ReactElement {

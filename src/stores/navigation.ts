@@ -16,6 +16,7 @@ export type RouteParams = {
   /** Without `wordIndex`, it starts at the reading position. */
   SpeedReader: { documentId: string; wordIndex?: number };
   ArticleImport: { url?: string; source?: 'clipboard' } | undefined;
+  Allowances: undefined;
   Premium: undefined;
   Voices: undefined;
   SignIn: undefined;
