@@ -34,13 +34,23 @@ async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+const objectUrls = new Map<string, string>();
+
+/** As on a phone, an unchanged file keeps its URI. */
+async function resolveUri(path: string): Promise<string> {
+  const blob = await readBlob(path);
+  const key = `${path} ${blob.size}`;
+  if (!objectUrls.has(key)) objectUrls.set(key, URL.createObjectURL(blob));
+  return objectUrls.get(key)!;
+}
+
 export const previewFiles: FileService = {
   appendBytes,
   readBytes,
   removePath,
   appendBase64: (path, base64) => appendBytes(path, toByteArray(base64)),
   readBase64: async (path, offset, length) => fromByteArray(await readBytes(path, offset, length)),
-  resolveUri: async (path) => URL.createObjectURL(await readBlob(path)),
+  resolveUri,
   getSize: async (path) => (await get<Blob>(path, store))?.size ?? null,
   readText: async (path) => (await readBlob(path)).text(),
   writeFile: (path, content) => set(path, new Blob([content as BlobPart]), store),
