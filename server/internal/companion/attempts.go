@@ -31,7 +31,7 @@ var allowanceKinds = map[Kind]allowance.Kind{Question: allowance.AIMessages, Sum
 // beginAttempt records an attempt at request, and returns its reservation. That is a new one unless an earlier attempt's
 // still counts.
 func (s *Service) beginAttempt(ctx context.Context, caller allowance.Caller, request Request) (reservationID uuid.UUID, err error) {
-	err = s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		if reservationID, err = s.countAttempt(ctx, tx, caller.UserID, request); err != nil {
 			return err
 		}
@@ -86,7 +86,7 @@ func (s *Service) reserveAllowance(
 
 // completeAttempt makes the charge for an answer permanent.
 func (s *Service) completeAttempt(ctx context.Context, reservationID uuid.UUID) error {
-	return s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+	return s.runFinalTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		return allowance.ConfirmReservation(ctx, tx, reservationID)
 	})
 }
@@ -94,7 +94,7 @@ func (s *Service) completeAttempt(ctx context.Context, reservationID uuid.UUID) 
 // failAttempt refunds the allowance once every attempt at the request has failed. An attempt that is still running, or
 // that delivered an answer, keeps the charge.
 func (s *Service) failAttempt(ctx context.Context, userID, requestID uuid.UUID) error {
-	return s.runTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
+	return s.runFinalTransaction(ctx, func(ctx context.Context, tx pgx.Tx) error {
 		var reservationID uuid.UUID
 		var isRefundDue bool
 		err := tx.QueryRow(ctx, `
@@ -113,8 +113,8 @@ func (s *Service) DeleteExpiredRequests(ctx context.Context) error {
 	return err
 }
 
-// runTransaction ignores the request's cancellation, which would leave the outcome of a commit unknown.
-func (s *Service) runTransaction(ctx context.Context, run func(context.Context, pgx.Tx) error) error {
+// runFinalTransaction ignores the request's cancellation, since an attempt must also end after a timeout.
+func (s *Service) runFinalTransaction(ctx context.Context, run func(context.Context, pgx.Tx) error) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), transactionTimeout)
 	defer cancel()
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error { return run(ctx, tx) })
