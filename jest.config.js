@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that ship untranspiled or only as ES modules. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native.*',
@@ -30,6 +32,8 @@ const createPhoneProject = (platform) => ({
 module.exports = {
   // The first render in a test file loads React Native's components lazily, which is slow on a cold cache.
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

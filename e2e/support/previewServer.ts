@@ -11,7 +11,7 @@ const ROOT_DIRECTORY = join(__dirname, '../..');
 const PREVIEW_DIRECTORY = join(ROOT_DIRECTORY, 'dev/preview');
 
 export async function buildPreview() {
-  await runCommand('npm', ['run', '-s', 'build:engines'], { cwd: ROOT_DIRECTORY });
+  await runCommand('npm', ['run', '-s', 'build:assets'], { cwd: ROOT_DIRECTORY });
   await runCommand('npx', ['expo', 'export', '--platform', 'web', '--no-minify', '--max-workers', '2'], {
     cwd: PREVIEW_DIRECTORY,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
