@@ -19,7 +19,7 @@ interface HeaderActionProps {
 export function HeaderAction({ label, onPress, icon, text }: HeaderActionProps): ReactElement {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.actionTarget}>
-      <View style={styles.action}>
+      <View style={[styles.action, !icon && styles.textAction]}>
         {icon && <Icon name={icon} size={text ? 17 : 20} color={FIXED_COLORS.white} />}
         {!!text && (
           <Text variant="row" color={FIXED_COLORS.white} maxFontSizeMultiplier={1.3}>
@@ -93,8 +93,10 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingHorizontal: 10,
     borderRadius: RADII.tile,
-    backgroundColor: applyOpacity(FIXED_COLORS.white, 0.15),
+    backgroundColor: applyOpacity(FIXED_COLORS.white, 0.12),
   },
+  // A white fill on the gradient's lightest end would take white text below 4.5:1.
+  textAction: { backgroundColor: applyOpacity(FIXED_COLORS.black, 0.16) },
   readingHeader: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
   readingTitles: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
 });

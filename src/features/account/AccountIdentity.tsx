@@ -17,7 +17,7 @@ function Identity({ avatar, title, detail }: { avatar: ReactNode; title: string;
         {avatar}
       </View>
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
         <Text variant="detail" tone="textSecondary">

@@ -54,7 +54,7 @@ export function SyncRow(): ReactElement {
   };
 
   return (
-    <View style={styles.container}>
+    <View>
       <ToggleRow
         title="Cloud Sync"
         detail={isOn ? describeStatus(status, lastSyncAt) : account ? 'Off' : 'Sign in to turn on'}
@@ -86,6 +86,5 @@ export function SyncRow(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.xs },
   details: { gap: SPACING.sm, paddingBottom: SPACING.md },
 });

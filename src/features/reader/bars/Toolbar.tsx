@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { playSelectionHaptic } from '../../../components/haptics';
+import { ToolButton } from '../../../components/ToolButton';
 import { bookmarks } from '../../../stores/annotations';
 import { openCompanion, useIsCompanionAvailable } from '../../../stores/companion';
 import { stopListening } from '../../../stores/listening';
@@ -12,7 +13,6 @@ import { listenFrom, speedReadFrom } from '../playbackActions';
 import { useReader, useReaderState } from '../readerContext';
 import { highlightSelection } from '../selection/highlightActions';
 import { useIsListeningHere } from '../useSpeechFollowing';
-import { ToolButton } from './ToolButton';
 
 function BookmarkButton(): ReactElement {
   const reader = useReader();

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { ToolButton } from '../../../components/ToolButton';
 import { clampNumber } from '../../../domain/numbers';
 import type { Frame } from '../../../domain/reader/pageTransform';
 import { readPassage } from '../../../domain/reader/passages';
@@ -11,7 +12,6 @@ import { openCompanion, useIsCompanionAvailable } from '../../../stores/companio
 import { reportError, showToast } from '../../../stores/toasts';
 import { FIXED_COLORS, applyOpacity } from '../../../theme/palettes';
 import { FLOATING_SHADOW, RADII, SPACING } from '../../../theme/tokens';
-import { ToolButton } from '../bars/ToolButton';
 import type { ReaderController } from '../ReaderController';
 import { useReader } from '../readerContext';
 import type { Selection } from '../readerState';

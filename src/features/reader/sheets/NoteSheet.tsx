@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet, SheetActions } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
 import { describeError } from '../../../domain/errors';
 import { readPassage } from '../../../domain/reader/passages';
@@ -48,8 +48,9 @@ function NoteForm({ reader, selection, error, onChange, onSave, onCancel }: Note
         error={error}
         onChangeText={changeNote}
       />
-      <Button label="Save" onPress={onSave} />
-      <Button label="Cancel" variant="plain" onPress={onCancel} />
+      <SheetActions onCancel={onCancel}>
+        <Button label="Save" onPress={onSave} />
+      </SheetActions>
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { TOUCH_TARGET } from '../../../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { TOUCH_TARGET } from '../theme/tokens';
 
 interface ToolButtonProps {
   label: string;
@@ -11,13 +11,28 @@ interface ToolButtonProps {
   accessibilityLabel?: string;
   icon: IconName;
   color: string;
+  /** Makes the button a switch. */
+  isOn?: boolean;
   onPress: () => void;
 }
 
 /** An icon over its label. */
-export function ToolButton({ label, accessibilityLabel = label, icon, color, onPress }: ToolButtonProps): ReactElement {
+export function ToolButton({
+  label,
+  accessibilityLabel = label,
+  icon,
+  color,
+  isOn,
+  onPress,
+}: ToolButtonProps): ReactElement {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.6}>
         {label}
