@@ -7,6 +7,7 @@ import { Gradient } from './Gradient';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 interface HeaderActionProps {
   label: string;
@@ -37,8 +38,9 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
-/** The gradient header card. `children` go under the title. */
+/** The gradient header card. `children` go under the title, or beside it on a phone in landscape. */
 export function Header({ title, onBack, actions, children }: HeaderProps & { children?: ReactNode }): ReactElement {
+  const isInline = useIsLandscapePhone() && !!children;
   return (
     <Gradient style={styles.card}>
       <View style={styles.titleRow}>
@@ -52,9 +54,10 @@ export function Header({ title, onBack, actions, children }: HeaderProps & { chi
         >
           {title}
         </Text>
+        {isInline && <View style={styles.inline}>{children}</View>}
         {actions}
       </View>
-      {children}
+      {!isInline && children}
     </Gradient>
   );
 }
@@ -83,6 +86,7 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: 10, marginTop: SPACING.sm, padding: SPACING.md, gap: SPACING.sm, borderRadius: RADII.card },
   titleRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { flex: 1, marginLeft: 6 },
+  inline: { flex: 2, marginRight: SPACING.xs },
   actionTarget: { padding: 2 },
   action: {
     minWidth: 40,

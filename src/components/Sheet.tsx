@@ -12,6 +12,7 @@ import { Button } from './Button';
 import { Portal } from './Portal';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLandscapePhone } from './useIsLandscapePhone';
 
 const ENTRY_DISTANCE = 320;
 const DISMISS_DISTANCE = 90;
@@ -33,6 +34,7 @@ interface SheetProps {
 function SheetPanel({ onClose, title, isTitleHidden, isTall, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tallHeight = useIsLandscapePhone() ? '100%' : '78%';
   const offset = useSharedValue(ENTRY_DISTANCE);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(0, offset.get()) }] }));
   useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
@@ -59,7 +61,7 @@ function SheetPanel({ onClose, title, isTitleHidden, isTall, children }: SheetPr
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, isTall && styles.tallPanel, offsetStyle]}
+        style={[styles.panel, isTall && { height: tallHeight }, offsetStyle]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.dragArea}>
@@ -155,7 +157,6 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     // The backdrop cannot darken a black screen, so the panel needs an outline.
     boxShadow: isDark ? `0 0 0 1px ${colors.border}` : undefined,
   },
-  tallPanel: { height: '78%' },
   dragArea: { paddingTop: SPACING.sm + 2, paddingBottom: SPACING.sm, paddingHorizontal: 20, gap: SPACING.lg },
   handle: {
     width: 38,

@@ -29,12 +29,12 @@ export const LEGAL_TEXTS: Record<'privacy' | 'terms', LegalText> = {
       {
         icon: 'sparkles-outline',
         heading: 'Asking the AI companion',
-        text: 'Only after you agree. Your question and the selected passage, or up to 12,000 words of the document, go to our server and the model it uses. Our server keeps none of it, except an answer that you report. You can withdraw in Settings.',
+        text: 'Only after you agree. Your question and the selected passage, or up to 12,000 words of the document, go to our server and the model it uses. Our server keeps none of it, except an answer that you report, which is deleted after 90 days. You can withdraw in Settings.',
       },
       {
         icon: 'gift-outline',
         heading: 'Ads and allowances',
-        text: 'Ads come from our own server and are not chosen by what you read. To count allowances and rewards, it keeps a random identifier, your usage counts by day and any ad that you report. It sees your time zone, and your streak when you earn a reward. Network addresses are used briefly to limit abuse.',
+        text: 'Ads come from our own server and are not chosen by what you read. To count allowances and rewards, it keeps a random identifier, your usage counts by day and, for 90 days, any ad that you report. It sees your time zone, and your streak when you earn a reward. Network addresses are used briefly to limit abuse.',
       },
       {
         icon: 'cloud-outline',

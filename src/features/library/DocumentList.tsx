@@ -91,18 +91,20 @@ export const DocumentList = memo(function DocumentList({
         ListHeaderComponent={
           <View style={styles.header}>
             {lastOpened && filter === 'all' && !isSearching && <ResumeCard document={lastOpened.document} />}
-            {!isSearching && banner}
+            {!isSearching && matches.length > 0 && banner}
             {matches.length > 0 && <Section title={countLabel} />}
           </View>
         }
         ListEmptyComponent={
-          <StateView
-            icon={isSearching ? 'search-outline' : 'albums-outline'}
-            title={isSearching ? 'No matches' : 'Nothing here yet'}
-            message={isSearching ? `No title here has “${query.trim()}”.` : EMPTY_FILTER_MESSAGES[filter]}
-          >
-            <Button label="Show all documents" variant="secondary" onPress={onShowAll} />
-          </StateView>
+          <View style={styles.empty}>
+            <StateView
+              icon={isSearching ? 'search-outline' : 'albums-outline'}
+              title={isSearching ? 'No matches' : 'Nothing here yet'}
+              message={isSearching ? `No title here has “${query.trim()}”.` : EMPTY_FILTER_MESSAGES[filter]}
+            >
+              <Button label="Show all documents" variant="secondary" onPress={onShowAll} />
+            </StateView>
+          </View>
         }
       />
       <DocumentActions documentId={menuDocumentId} onClose={() => setMenuDocumentId(null)} />
@@ -111,5 +113,6 @@ export const DocumentList = memo(function DocumentList({
 });
 
 const styles = StyleSheet.create({
+  empty: { paddingTop: SPACING.xl },
   header: { gap: SPACING.sm + 2, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
 });

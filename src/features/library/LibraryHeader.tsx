@@ -38,18 +38,20 @@ export function LibraryHeader({ query, onChangeQuery, streak }: LibraryHeaderPro
     </>
   );
   return (
-    <Header title="Library" actions={actions}>
-      <TextField
-        label="Search"
-        isLabelHidden
-        isClearable
-        icon="search"
-        placeholder="Search your library"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={query}
-        onChangeText={onChangeQuery}
-      />
+    <>
+      <Header title="Library" actions={actions}>
+        <TextField
+          label="Search"
+          isLabelHidden
+          isClearable
+          icon="search"
+          placeholder="Search your library"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={query}
+          onChangeText={onChangeQuery}
+        />
+      </Header>
       <Sheet isOpen={isSortOpen} title="Sort by" onClose={() => setIsSortOpen(false)}>
         <View role="radiogroup" aria-label="Sort by">
           {LIBRARY_SORTS.map((option) => (
@@ -62,6 +64,6 @@ export function LibraryHeader({ query, onChangeQuery, streak }: LibraryHeaderPro
           ))}
         </View>
       </Sheet>
-    </Header>
+    </>
   );
 }

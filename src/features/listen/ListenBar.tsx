@@ -6,6 +6,7 @@ import { IconButton } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { PlayButton } from '../../components/PlayButton';
 import { Notice } from '../../components/StateView';
+import { useIsLandscapePhone } from '../../components/useIsLandscapePhone';
 import {
   pauseListening,
   resumeListening,
@@ -17,7 +18,7 @@ import {
 } from '../../stores/listening';
 import { useSetting } from '../../stores/settings';
 import { createThemedStyles, useTheme } from '../../theme/theme';
-import { FLOATING_SHADOW, RADII, SPACING } from '../../theme/tokens';
+import { CONTENT_MAX_WIDTH, FLOATING_SHADOW, RADII, SPACING } from '../../theme/tokens';
 import { ListenProgress, ListenSummary } from './ListenSummary';
 import { RateSheet, formatRate } from './RateSheet';
 import { SleepTimer } from './SleepTimer';
@@ -74,6 +75,7 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + (useIsOnTabs() ? props.dockSpace : 0) + BAR_MARGIN;
   const failureMessage = useListening((state) => state.failureMessage);
+  const isSingleRow = useIsLandscapePhone();
   useEffect(() => () => useFloatingBarSpace.setState(0), []);
 
   return (
@@ -81,11 +83,16 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
       <View
         role="toolbar"
         aria-label="Listening"
-        style={styles.bar}
+        style={[styles.bar, isSingleRow && styles.wideBar]}
         onLayout={({ nativeEvent }) => useFloatingBarSpace.setState(nativeEvent.layout.height + BAR_MARGIN)}
       >
         <View style={styles.header}>
           <ListenSummary documentId={props.documentId} />
+          {isSingleRow && (
+            <View style={styles.inlineControls}>
+              <ListenControls status={props.status} />
+            </View>
+          )}
           <SleepTimer />
           <IconButton
             icon="close"
@@ -97,7 +104,7 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
         </View>
         <ListenProgress documentId={props.documentId} />
         {!!failureMessage && <Notice isError message={failureMessage} />}
-        <ListenControls status={props.status} />
+        {!isSingleRow && <ListenControls status={props.status} />}
       </View>
     </View>
   );
@@ -126,6 +133,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
+  wideBar: { maxWidth: CONTENT_MAX_WIDTH - 2 * SPACING.lg, paddingBottom: SPACING.xs },
+  inlineControls: { width: 340 },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   start: { flex: 1, alignItems: 'flex-start' },

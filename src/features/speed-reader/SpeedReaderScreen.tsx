@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useBottomInset } from '../../components/bottomInset';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { ReadingHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { Text } from '../../components/Text';
+import { useIsLandscapePhone } from '../../components/useIsLandscapePhone';
 import { describeError } from '../../domain/errors';
 import { documents } from '../../stores/documents';
 import type { ScreenProps } from '../../stores/navigation';
@@ -19,9 +20,6 @@ import { PausedSentence } from './PausedSentence';
 import { SpeedHeader } from './SpeedHeader';
 import { TransportControls } from './TransportControls';
 import { useSpeedSession } from './useSpeedSession';
-
-/** In a lower window, such as a phone on its side, the controls stand beside the flash. */
-const MIN_STACKED_HEIGHT = 520;
 
 function KeepAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -56,8 +54,7 @@ function FlashArea({ session }: { session: SpeedSession }): ReactElement {
 
 function SpeedReader(props: { session: SpeedSession; title: string; onBack: () => void }): ReactElement {
   const { session } = props;
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = height < MIN_STACKED_HEIGHT && width > height;
+  const isSideBySide = useIsLandscapePhone();
   const paddingBottom = useBottomInset() + SPACING.md;
   return (
     <Screen isFullWidth={isSideBySide}>

@@ -90,11 +90,7 @@ export function BookmarkList(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BookmarkRow bookmark={item} onRename={() => setRenamed(item)} />}
         emptyState={
-          <StateView
-            icon="bookmark-outline"
-            title="No bookmarks yet"
-            message="Tap Bookmark while you read to keep your place."
-          />
+          <StateView icon="bookmark-outline" title="No bookmarks yet" message="Tap Bookmark to keep your place." />
         }
       />
       <Sheet isOpen={!!renamed} title="Rename bookmark" onClose={closeForm}>

@@ -59,11 +59,7 @@ export function HighlightList(): ReactElement {
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HighlightRow reader={reader} highlight={item} />}
         emptyState={
-          <StateView
-            icon="brush-outline"
-            title="No highlights yet"
-            message="Press and hold a word, then choose a colour."
-          />
+          <StateView icon="brush-outline" title="No highlights yet" message="Hold a word, then choose a colour." />
         }
       />
       {sorted.length > 0 && (
