@@ -8,7 +8,7 @@ const ARTICLE = [
   { kind: 'heading', level: 2, text: 'The far side' },
   { kind: 'quotation', text: 'Water on the far side is pulled least, and so is left behind.' },
   { kind: 'listItem', text: 'Spring tides follow the full moon.' },
-  { kind: 'listItem', text: 'Neap tides follow the quarters.' },
+  { kind: 'listItem', text: '● Neap tides follow the quarters.' },
   { kind: 'code', text: 'height = range / 2\n  * cos(angle)' },
   'يرتفع البحر مرتين في اليوم، مع أن القمر يمر فوقنا مرة واحدة فقط.',
   'Tables give the hour of each.',

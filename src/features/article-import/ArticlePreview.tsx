@@ -5,6 +5,7 @@ import { Card, Divider } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { formatCount, formatReadingTime } from '../../domain/formatting';
 import type { SourceBlock } from '../../domain/readingText/builder';
+import { getListMarkerKind } from '../../domain/reader/textRows';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { READING_FONT_FAMILIES, READING_LINE_HEIGHT, SPACING } from '../../theme/tokens';
 import type { ArticleDraft } from './articleImports';
@@ -16,7 +17,7 @@ const FONT_SIZE = 15;
 
 function PreviewBlock({ block: { kind, text } }: { block: SourceBlock }): ReactElement {
   const styles = useStyles();
-  const bullet = kind === 'listItem' && !/^\d+\. /.test(text) ? '•  ' : '';
+  const bullet = kind === 'listItem' && getListMarkerKind(text) === null ? '•  ' : '';
   return (
     <Text style={[styles.body, kind === 'heading' && styles.heading, kind === 'quotation' && styles.quotation]}>
       {bullet + (text.length > MAX_BLOCK_LENGTH ? `${text.slice(0, MAX_BLOCK_LENGTH)}…` : text)}

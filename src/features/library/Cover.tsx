@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { Text } from '../../components/Text';
@@ -26,15 +26,23 @@ function getInitial(title: string): string {
 export function Cover({ document, width }: { document: DocumentRecord; width: number }): ReactElement {
   const styles = useStyles();
   const uri = useCoverUri(document.id);
+  // Kept as a URI because a list reuses the component for other documents.
+  const [landscapeUri, setLandscapeUri] = useState<string | null>(null);
+  const isLandscape = !!uri && uri === landscapeUri;
   const fontSize = width * 0.42;
   const fill = uri ? styles.page : { backgroundColor: chooseCoverColor(document.title) };
   return (
-    <View aria-hidden style={[styles.cover, { width, borderRadius: 5 + width / 20 }, fill]}>
+    <View
+      aria-hidden
+      style={[styles.cover, { width, borderRadius: 5 + width / 20 }, fill, isLandscape && styles.letterbox]}
+    >
       {uri ? (
         <Image
           source={uri}
           recyclingKey={document.id}
-          contentPosition="top"
+          contentFit={isLandscape ? 'contain' : 'cover'}
+          contentPosition={isLandscape ? 'center' : 'top'}
+          onLoad={({ source }) => source.width > source.height && setLandscapeUri(uri)}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
@@ -63,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   page: { borderWidth: 1, borderColor: applyOpacity(colors.textSecondary, 0.3), backgroundColor: FIXED_COLORS.white },
+  letterbox: { backgroundColor: colors.border },
   frame: {
     position: 'absolute',
     top: '7%',

@@ -31,7 +31,8 @@ function FlashWord({ session, stageWidth, hasFixation }: FlashWordProps): ReactE
     const parts = splitAtFocus(text);
     const fontSize = computeFlashFontSize(parts, FOCUS_POSITION, stageWidth, maxFontSize);
     // Two equal, oversized sides centre the focus letter on its guide without measuring it.
-    const frame = { width: 4 * stageWidth, left: (FOCUS_POSITION - 2) * stageWidth };
+    // The direction keeps the three parts in order on a phone with a right-to-left locale.
+    const frame = { width: 4 * stageWidth, left: (FOCUS_POSITION - 2) * stageWidth, direction: 'ltr' } as const;
     if (fontSize >= MIN_FLASH_FONT_SIZE) {
       return (
         <View testID="flash" style={[styles.line, frame]}>
@@ -91,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   guide: { position: 'absolute', width: 2, height: 18, backgroundColor: colors.textSecondary },
-  line: { flexDirection: 'row', alignItems: 'baseline', direction: 'ltr' },
+  line: { flexDirection: 'row', alignItems: 'baseline' },
   word: { fontFamily: FONTS.medium, color: colors.text },
   before: { flex: 1, textAlign: 'right' },
   focus: { color: colors.accent },

@@ -2,11 +2,11 @@ import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { paintWords, type MarkKind } from '../../../domain/reader/marks';
 import {
+  getListMarkerKind,
   getRowIndentation,
   getRowText,
   getRowWords,
   getWordFraction,
-  hasListMarker,
   isRightToLeft,
   type RowWord,
   type TextRow,
@@ -60,13 +60,21 @@ const WordSpan = memo(function WordSpan({ word, wordKind, spaceKind, onTouch }: 
   );
 });
 
-function WordSpans({ row, onTouch }: { row: TextRow; onTouch: (wordIndex: number) => void }): ReactElement[] {
+interface WordSpansProps {
+  row: TextRow;
+  /** A document's own bullet comes in any size, so the block draws a uniform one in its margin instead. */
+  isFirstWordHidden: boolean;
+  onTouch: (wordIndex: number) => void;
+}
+
+function WordSpans({ row, isFirstWordHidden, onTouch }: WordSpansProps): ReactElement[] {
   const words = useMemo(() => getRowWords(row), [row]);
   const { highlightMarks, hitMarks } = useStaticMarks(row);
   const { wordKinds, spaceKinds } = paintWords(row, [...highlightMarks, ...hitMarks, ...useLiveMarks(row)]);
-  return words.map((word, index) => (
+  const spans = words.map((word, index) => (
     <WordSpan key={index} word={word} wordKind={wordKinds[index]} spaceKind={spaceKinds[index]} onTouch={onTouch} />
   ));
+  return isFirstWordHidden ? spans.slice(1) : spans;
 }
 
 function NoteBadges({ row }: { row: TextRow }): ReactElement[] {
@@ -96,6 +104,7 @@ export const TextBlock = memo(function TextBlock({
 }: TextBlockProps): ReactElement {
   const text = getRowText(row);
   const isReversed = isRightToLeft(text);
+  const markerKind = row.kind === 'listItem' ? getListMarkerKind(text) : null;
   const style = getBlockStyle(row, typeface, useTheme(), isReversed);
   const touchedWordIndex = useRef<number | null>(null);
   const noteTouch = useCallback((wordIndex: number | null) => void (touchedWordIndex.current = wordIndex), []);
@@ -116,14 +125,14 @@ export const TextBlock = memo(function TextBlock({
         style={[styles.row, style.row]}
       >
         <View style={[styles.box, isReversed && styles.reversed, style.box]}>
-          {row.kind === 'listItem' && !hasListMarker(text) && (
+          {row.kind === 'listItem' && markerKind !== 'literal' && (
             <Text aria-hidden style={style.text}>
               •
             </Text>
           )}
           <Text role={row.kind === 'heading' ? 'heading' : undefined} style={[styles.text, style.text]}>
             {getRowIndentation(row)}
-            <WordSpans row={row} onTouch={noteTouch} />
+            <WordSpans row={row} isFirstWordHidden={markerKind === 'bullet'} onTouch={noteTouch} />
           </Text>
           <NoteBadges row={row} />
         </View>
