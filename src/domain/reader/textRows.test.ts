@@ -1,6 +1,6 @@
 import { createTestText } from '../../../test/readingTexts';
 import { paintWords } from './marks';
-import { createTextRows, getRowIndentation, getRowWords, hasListMarker, isRightToLeft } from './textRows';
+import { createTextRows, getListMarkerKind, getRowIndentation, getRowWords, isRightToLeft } from './textRows';
 
 const loadRows = async (blocks) => createTextRows(await (await createTestText(blocks)).loadChunk(0));
 
@@ -27,13 +27,8 @@ it('takes the direction from the first letter', () => {
 });
 
 it('recognises list items that bring their own marker', () => {
-  expect(['3. Trim', '• Trim', '(b) Trim', 'A trim', '3.5 knots'].map(hasListMarker)).toEqual([
-    true,
-    true,
-    true,
-    false,
-    false,
-  ]);
+  const kinds = ['3. Trim', '● Trim', '(b) Trim', 'A trim', '3.5 knots'].map(getListMarkerKind);
+  expect(kinds).toEqual(['literal', 'bullet', 'literal', null, null]);
 });
 
 it('paints later marks over earlier ones, and spaces only inside a mark', () => {

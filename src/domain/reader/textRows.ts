@@ -20,7 +20,9 @@ export interface RowWord {
 const FIRST_LETTER = /\p{L}/u;
 /** Hebrew, Arabic, Syriac, Thaana, N'Ko and their presentation forms. */
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/;
-const LIST_MARKER = /^(?:[•◦▪‣●○■□·*–—-]|\(?(?:\d{1,9}|[a-z]|[ivx]{1,5})[.)])\s/i;
+const BULLET_WORD = /^[•◦▪▫■□●○◆◇►▶▸‣⁃∙·➢➤❖❑*-]\s/;
+/** Numbers, ticks and the dashes of dialogue carry meaning, so they are shown as written. */
+const LITERAL_MARKER_WORD = /^(?:[✓✔–—]|\(?(?:\d{1,9}|[a-z]|[ivx]{1,5})[.)])\s/i;
 
 /** Running headers and page numbers belong to the pages, so they get no row. */
 export function createTextRows(chunk: TextChunk): TextRow[] {
@@ -60,8 +62,10 @@ export function isRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT_LETTER.test(FIRST_LETTER.exec(text)?.[0] ?? '');
 }
 
-export function hasListMarker(text: string): boolean {
-  return LIST_MARKER.test(text);
+/** The kind of marker that is the first word of a list item's `text`, if any. */
+export function getListMarkerKind(text: string): 'bullet' | 'literal' | null {
+  if (BULLET_WORD.test(text)) return 'bullet';
+  return LITERAL_MARKER_WORD.test(text) ? 'literal' : null;
 }
 
 /** The row that holds the word, or else the next one, or else the last. */
