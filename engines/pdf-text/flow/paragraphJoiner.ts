@@ -9,10 +9,11 @@ import type { Block } from '../layout/types';
 const MAX_PAGE_DISTANCE = 3;
 /** Bounds memory when a book has no paragraph breaks. */
 const MAX_PART_COUNT = 200;
-/** A sidebar or a pull quotation between the halves of a sentence has at most this many blocks. */
-const MAX_INTERRUPTION_COUNT = 12;
+/** A sidebar, a listing or the labels of a figure between the halves of a sentence are at most this many blocks. */
+const MAX_INTERRUPTION_COUNT = 40;
 /** A sidebar is narrower than this share of the main column. */
 const MAX_SIDEBAR_WIDTH_SHARE = 0.7;
+const MIN_BODY_WIDTH_SHARE = 0.85;
 const MIN_WRAPPED_LINE_EMS = 10;
 const MIN_INDENT_EMS = 0.6;
 
@@ -25,6 +26,7 @@ const isOpen = (block: Block): boolean => !endsSentence(block.lines.at(-1)!.text
 export class ParagraphJoiner {
   private parts: Block[] = [];
   private interruptions: Block[] = [];
+  private remainingInterruptionCount = 0;
   /** A page waits for the next, where a sentence that a sidebar interrupts can resume. */
   private pendingBlocks: Block[] = [];
 
@@ -48,7 +50,10 @@ export class ParagraphJoiner {
     if (last && getPageNumber(block) - getPageNumber(last) <= MAX_PAGE_DISTANCE && this.parts.length < MAX_PART_COUNT) {
       // A formula is part of its sentence, so it keeps its position.
       const isAside = !isFlowKind(block.kind) && block.kind !== 'formula';
-      if (isAside || isInterruption(last, blocks, index)) return void this.interruptions.push(block);
+      if (!isAside && this.remainingInterruptionCount <= 0)
+        this.remainingInterruptionCount =
+          countInterruptions(last, blocks, index) || countFloatBlocks(last, blocks, index, this.interruptions);
+      if (this.remainingInterruptionCount-- > 0 || isAside) return void this.interruptions.push(block);
       if (continuesParagraph(last, block)) return void this.parts.push(block);
     }
     this.flush();
@@ -60,6 +65,7 @@ export class ParagraphJoiner {
     for (const block of this.interruptions) this.emitParts([block]);
     this.parts = [];
     this.interruptions = [];
+    this.remainingInterruptionCount = 0;
   }
 }
 
@@ -71,10 +77,7 @@ function continuesParagraph(previous: Block, next: Block): boolean {
   const isFull =
     getWidth(lastLine) > MIN_WRAPPED_LINE_EMS * lastLine.fontSize &&
     !hasRoomForWord(lastLine, firstLine, previous.columnRight);
-  const isNewColumn =
-    lastLine.page !== firstLine.page ||
-    next.top < lastLine.top + lastLine.fontSize / 2 ||
-    next.left > previous.columnRight;
+  const isNewColumn = isInNewColumn(previous, next);
   const isNextLine = !isNewColumn && next.top - previous.bottom < lastLine.fontSize;
 
   if (/\p{L}[-\u00AD]$/u.test(lastLine.text.slice(-3))) return true;
@@ -99,23 +102,55 @@ function isIndented({ lines: [first, second], fontSize }: Block): boolean {
   return second !== undefined && first!.left - second.left > MIN_INDENT_EMS * fontSize;
 }
 
-/** Whether `blocks[index]` is a sidebar or a pull quotation between the halves of the sentence that `previous` leaves open. */
-function isInterruption(previous: Block, blocks: Block[], index: number): boolean {
-  const isSetApart = (block: Block): boolean =>
-    !isSameSize(block.fontSize, previous.fontSize) ||
-    (getPageNumber(block) === getPageNumber(previous) &&
-      block.left > previous.columnRight &&
-      getColumnWidth(block) < MAX_SIDEBAR_WIDTH_SHARE * getColumnWidth(previous) &&
-      !LOWERCASE_START.test(block.lines[0]!.text));
-  if (previous.lines.length < 2 || !isSetApart(blocks[index]!) || !isOpen(previous)) return false;
-  const resumption = blocks
-    .slice(index, index + 3 * MAX_INTERRUPTION_COUNT)
-    .filter(({ kind }) => isFlowKind(kind))
-    .slice(0, MAX_INTERRUPTION_COUNT)
-    .find((block) => !isSetApart(block));
+/**
+ * Counts the blocks, from `blocks[index]` on, that are a sidebar, a pull quotation or a float between the halves of the
+ * sentence that `previous` leaves open.
+ */
+function countInterruptions(previous: Block, blocks: Block[], index: number): number {
+  if (previous.lines.length < 2 || !isOpen(previous)) return 0;
+  const isSidebar = (block: Block): boolean =>
+    getPageNumber(block) === getPageNumber(previous) &&
+    block.left > previous.columnRight &&
+    getColumnWidth(block) < MAX_SIDEBAR_WIDTH_SHARE * getColumnWidth(previous) &&
+    !LOWERCASE_START.test(block.lines[0]!.text);
+  const isSetApart = (block: Block): boolean => !isSameSize(block.fontSize, previous.fontSize) || isSidebar(block);
+  const resumesSentence = (block: Block): boolean =>
+    LOWERCASE_START.test(block.lines[0]!.text) && continuesParagraph(previous, block);
+
+  let flowCount = 0;
+  for (let end = index; end < Math.min(blocks.length, index + 3 * MAX_INTERRUPTION_COUNT); end++) {
+    const block = blocks[end]!;
+    if (!isFlowKind(block.kind) || (isSetApart(block) && ++flowCount < MAX_INTERRUPTION_COUNT)) continue;
+    return resumesSentence(block) ? end - index : 0;
+  }
+  return 0;
+}
+
+/** Counts the blocks, from `blocks[index]` on, of the captioned floats that precede the rest of a sentence in a new column. */
+function countFloatBlocks(previous: Block, blocks: Block[], index: number, asides: Block[]): number {
+  if (!isProse(previous) || !isOpen(previous) || !isInNewColumn(previous, blocks[index]!)) return 0;
+  let hasCaption = asides.some(({ kind }) => kind === 'caption');
+  for (let end = index; end < Math.min(blocks.length, index + 3 * MAX_INTERRUPTION_COUNT); end++) {
+    const block = blocks[end]!;
+    hasCaption ||= block.kind === 'caption';
+    const isBodyText =
+      isProse(block) &&
+      block.lines.length > 1 &&
+      isSameSize(block.fontSize, previous.fontSize) &&
+      getWidth(block.lines[0]!) > MIN_BODY_WIDTH_SHARE * getColumnWidth(previous);
+    if (isBodyText)
+      return hasCaption && LOWERCASE_START.test(block.lines[0]!.text) && continuesParagraph(previous, block)
+        ? end - index
+        : 0;
+  }
+  return 0;
+}
+
+function isInNewColumn(previous: Block, next: Block): boolean {
+  const lastLine = previous.lines.at(-1)!;
   return (
-    resumption !== undefined &&
-    LOWERCASE_START.test(resumption.lines[0]!.text) &&
-    continuesParagraph(previous, resumption)
+    lastLine.page !== next.lines[0]!.page ||
+    next.top < lastLine.top + lastLine.fontSize / 2 ||
+    next.left > previous.columnRight
   );
 }

@@ -12,6 +12,7 @@ import { findLineNumbers } from './lineNumbers';
 import { LineTextWriter } from './lineText';
 import { findRubyLines } from './ruby';
 import { dropFalseSpaces } from './spaces';
+import { decodeTexGlyphs } from './texGlyphs';
 import type { Graphic, Line, Page, PageContent, Rectangle, Size } from './types';
 import { turnVerticalText } from './verticalText';
 
@@ -23,6 +24,7 @@ const MAX_OVERPRINT_OFFSET_EMS = 0.2;
 export function buildPage(content: PageContent, pageNumber: number): Page {
   let { characters } = content;
   correctFontSizes(characters);
+  decodeTexGlyphs(characters);
   const hasComplexScript = countCharacters(characters, isComplexScript) > 0;
   if (hasComplexScript) {
     dropFalseSpaces(characters);

@@ -1,20 +1,14 @@
 import { isSmallPrint } from './bodyStyle';
 import { containsCentre, getHeight, getHorizontalOverlap, getWidth, isSameSize } from './geometry';
 import { createBlock } from './paragraphs';
-import { CONTENTS_ENTRY_END, endsSentence, LETTER, LIST_ITEM_START } from './patterns';
+import { CONTENTS_ENTRY_END, endsSentence, isCaptionStart, LETTER, LIST_ITEM_START } from './patterns';
 import type { Block, Line, Page } from './types';
 
-const LABEL_WORD =
-  'fig(?:ure|ura)?|tab(?:le|leau|elle|la)?|abb(?:ildung)?|chart|diagram|graph|exhibit|plate|scheme|photo|map';
-const CAPTION_LABEL = new RegExp(
-  `^(?:(?:supplementary |appendix )?(?:${LABEL_WORD})\\.? ?(?:[A-Z]?[.-]?\\d+(?:[.-]\\d+)*[a-z]?|[IVX]+\\b)|(?:[图圖図表표]|그림) ?\\d+(?:[.-]\\d+)*)`,
-  'i',
-);
-/** After the label, a sentence about the figure goes on in lower case or with a comma: `Table 2 shows`. */
-const CAPTION_SEPARATOR = /^(?:$| ?[.:：|–—-]| [^\p{Ll}(])/u;
 const ORNAMENT = /^[-–—_*•·■□●○◆❦⁂\u00AD\uE000-\uF8FF ]+$/;
 const MIN_FIGURE_LIST_LENGTH = 7;
 const MAX_LABEL_ONLY_LENGTH = 13;
+/** Under a bare label, a longer block in the size of the body is the next paragraph. */
+const MAX_TITLE_LINE_COUNT = 2;
 /** A larger drawing is the page's background. */
 const MAX_DRAWING_AREA_SHARE = 0.6;
 const MAX_FIGURE_LABEL_WORD_COUNT = 4;
@@ -22,11 +16,6 @@ const MAX_FIGURE_LABEL_DISTANCE_EMS = 3;
 const MIN_FIGURE_LABEL_COUNT = 3;
 /** Labels further apart than this belong to different figures. */
 const MAX_FIGURE_GAP_EMS = 8;
-
-export function isCaptionStart(text: string): boolean {
-  const label = CAPTION_LABEL.exec(text)?.[0];
-  return label !== undefined && text[0] === text[0]!.toUpperCase() && CAPTION_SEPARATOR.test(text.slice(label.length));
-}
 
 /** Marks the blocks that start with a label such as `Figure 2.`, and the block in which such a caption goes on. */
 export function markCaptions(blocks: Block[], bodySize: number): void {
@@ -44,7 +33,9 @@ export function markCaptions(blocks: Block[], bodySize: number): void {
         block.top > caption.top &&
         block.top - caption.bottom < 0.6 * fontSize &&
         getHorizontalOverlap(block, caption) > 0 &&
-        (isSameSize(block.fontSize, fontSize) || isSmallPrint(block, bodySize)),
+        !block.lines[0]!.isMonospace &&
+        (isSmallPrint(block, bodySize) ||
+          (isSameSize(block.fontSize, fontSize) && block.lines.length <= MAX_TITLE_LINE_COUNT)),
     );
     if (rest) rest.kind = 'caption';
   }

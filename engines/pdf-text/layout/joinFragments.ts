@@ -15,7 +15,10 @@ const MAX_SYMBOL_COUNT = 6;
 const WIDE_GAP_EMS = 2.5;
 /** A gutter is followed for this distance up and down. */
 const GUTTER_SEARCH_EMS = 7;
+const MAX_INDENT_EMS = 2;
 const ALIGNMENT_TOLERANCE_EMS = 0.08;
+/** A fragment this long is a line of text, not a cell or a label. */
+const MIN_COLUMN_LINE_LENGTH = 20;
 /** Bounds the work for each fragment on a page with thousands in a row, such as a map. */
 const MAX_SEARCH_COUNT = 200;
 
@@ -79,12 +82,36 @@ function isSameLine(
   }
   if (!isDrawnInOrder && !isSameSize(fragment.fontSize, next.fontSize) && getLength(smaller) > MAX_MARKER_LENGTH)
     return false;
+  if (!isDrawnInOrder && isColumnBoundary(sorted, index, next)) return false;
   if (gapEms < (isDrawnInOrder ? MAX_WORD_GAP_EMS : MAX_UNORDERED_GAP_EMS)) return true;
   if (gapEms < MAX_MARKER_GAP_EMS && isMarkerOf(fragment, next, characters, isDrawnInOrder)) return true;
   if (Math.abs(next.baseline - fragment.baseline) > 0.2 * em && gapEms > 1.5) return false;
   // Code aligns its comments and arguments with spaces.
   if (hasCode && isDrawnInOrder && fragment.style.font.isMonospace && next.style.font.isMonospace) return true;
   return (isDrawnInOrder || gapEms < 1) && !isGutter(sorted, index, next, em);
+}
+
+/**
+ * Whether the lines nearby show one column that holds `sorted[index]` and another that starts at `next`. An equation
+ * number or an overfull line comes as close to the next column as a list marker or a word does to its line.
+ */
+function isColumnBoundary(sorted: Fragment[], index: number, next: Fragment): boolean {
+  const fragment = sorted[index]!;
+  const em = next.fontSize;
+  let leftCount = 0;
+  let rightCount = 0;
+  let spanningCount = 0;
+  for (let step = -1; step <= 1; step += 2) {
+    for (let offset = 1; offset <= MAX_SEARCH_COUNT; offset++) {
+      const other = sorted[index + step * offset];
+      if (!other || Math.abs(other.baseline - fragment.baseline) > GUTTER_SEARCH_EMS * em) break;
+      if (other === next || getLength(other) < MIN_COLUMN_LINE_LENGTH) continue;
+      if (other.right <= next.left) leftCount += Number(other.right > fragment.left);
+      else if (other.left < next.left - MAX_INDENT_EMS * em) spanningCount++;
+      else rightCount += Number(other.left < next.left + MAX_INDENT_EMS * em);
+    }
+  }
+  return Math.min(leftCount, rightCount) >= 2 + 2 * spanningCount;
 }
 
 function isMarkerOf(marker: Fragment, next: Fragment, characters: Characters, isDrawnInOrder: boolean): boolean {

@@ -15,6 +15,8 @@ export interface MarginRow {
   gap: number;
   /** The row lies where body text seldom does. */
   isOuter: boolean;
+  /** The row lies outside the narrowest usual page margin. */
+  isAtEdge: boolean;
   hasPageNumber: boolean;
 }
 
@@ -30,6 +32,7 @@ const MAX_ROW_COUNT = 4;
 /** Shares of the page height. Uncropped book pages have their headers well inside the sheet. */
 const MARGIN_ZONE = 0.25;
 const OUTER_ZONE = 0.12;
+const EDGE_ZONE = 0.06;
 const MIN_SEPARATION_EMS = 0.7;
 
 const ROMAN = '(?=[ivxl])l?x{0,3}(?:ix|iv|v?i{0,3})';
@@ -81,6 +84,7 @@ function collectRows(lines: Line[], height: number, isTop: boolean): MarginRow[]
       distance,
       gap: !next ? Infinity : isTop ? next.top - last.bottom : last.top - next.bottom,
       isOuter: distance < OUTER_ZONE * height,
+      isAtEdge: distance < EDGE_ZONE * height,
       hasPageNumber,
     });
   }

@@ -5,6 +5,7 @@ import {
   BULLET_START,
   CONTENTS_ENTRY_END,
   endsSentence,
+  isCaptionStart,
   LIST_ITEM_START,
   LOWERCASE_START,
   NOTE_MARK_START,
@@ -88,6 +89,7 @@ function startsParagraph(stack: Line[], start: number, index: number, column: Re
   const isInList = LIST_ITEM_START.test(stack[start]!.text);
   if (isItemStart(above, line) && (isAfterSentence || isAfterShortLine || isInList)) return true;
   if (isAfterShortLine && (NOTE_MARK_START.test(line.text) || changesStyle(above, line))) return true;
+  if (isAfterShortLine && endsCaption(stack, start, index, column)) return true;
   if (isAfterSentence && line.isBold && !above.isBold) return true;
   if (LOWERCASE_START.test(line.text) || isCentredUnder(above, line)) return isAfterSentence && isAfterShortLine;
 
@@ -100,6 +102,17 @@ function startsParagraph(stack: Line[], start: number, index: number, column: Re
   if (!isAfterShortLine || isAfterSentence) return isAfterShortLine;
   // A short first line without punctuation is a title.
   return isSecondLine && getWidth(above) < SHORT_LINE_SHARE * getWidth(column) && !/[,;-]$/.test(above.text);
+}
+
+/** A caption needs no full stop, and when centred it shares its axis with the justified paragraph under it. */
+function endsCaption(stack: Line[], start: number, index: number, column: Rectangle): boolean {
+  const line = stack[index]!;
+  return (
+    stack.length - index > 2 &&
+    getWidth(line) > SHORT_LINE_SHARE * getWidth(column) &&
+    !LOWERCASE_START.test(line.text) &&
+    isCaptionStart(stack[start]!.text)
+  );
 }
 
 /** A line that starts `12)` may only close a parenthesis. */

@@ -18,6 +18,20 @@ export const NOTE_MARK_START = /^[⁰¹²³⁴-⁹*∗†‡]/;
 export const CONTENTS_ENTRY_END = /(?: …|\. \.) \w+$/;
 export const LETTER = /\p{L}/u;
 
+const LABEL_WORD =
+  'fig(?:ure|ura)?|tab(?:le|leau|elle|la)?|abb(?:ildung)?|chart|diagram|graph|exhibit|plate|scheme|photo|map';
+const CAPTION_LABEL = new RegExp(
+  `^(?:(?:supplementary |appendix )?(?:${LABEL_WORD})\\.? ?(?:[A-Z]?[.-]?\\d+(?:[.-]\\d+)*[a-z]?|[IVX]+\\b)|(?:[图圖図表표]|그림) ?\\d+(?:[.-]\\d+)*)`,
+  'i',
+);
+/** After the label, a sentence about the figure goes on in lower case or with a comma: `Table 2 shows`. */
+const CAPTION_SEPARATOR = /^(?:$| ?[.:：|–—-]| [^\p{Ll}(])/u;
+
+export function isCaptionStart(text: string): boolean {
+  const label = CAPTION_LABEL.exec(text)?.[0];
+  return label !== undefined && text[0] === text[0]!.toUpperCase() && CAPTION_SEPARATOR.test(text.slice(label.length));
+}
+
 export function endsSentence(text: string): boolean {
   const lastCode = text.charCodeAt(text.length - 1);
   // Most lines end in a lower-case letter, and only the last characters of the rest can match.

@@ -1,4 +1,4 @@
-import { getBounds, getHorizontalOverlap, getMedian, getWidth } from './geometry';
+import { getBounds, getHorizontalOverlap, getMedian, getVerticalOverlap, getWidth } from './geometry';
 import type { Block } from './types';
 
 /** Columns narrower than this are labels, numbers or cells, and are read across. */
@@ -7,6 +7,8 @@ const MIN_COLUMN_WIDTH_EMS = 8;
 const EQUAL_WIDTH_SHARE = 0.6;
 /** A narrow block with this many lines is a sidebar, not a label. */
 const MIN_NARROW_LINE_COUNT = 5;
+/** An overfull line or a wide formula reaches into the next column by up to this share of its width. */
+const MAX_OVERHANG_SHARE = 0.12;
 const MIN_SECTION_GAP_EMS = 2;
 /** Bound the work on a page of thousands of scattered labels. */
 const MAX_DEPTH = 16;
@@ -23,9 +25,14 @@ export function orderBlocks(blocks: Block[], depth = 0): Block[] {
   const drawn = sortByDrawing(blocks);
   if (blocks.length > MAX_BLOCK_COUNT || depth >= MAX_DEPTH || isReadable(drawn)) return drawn;
   const parts = cutRegion(blocks);
-  return parts.length > 1
-    ? parts.flatMap((part) => orderBlocks(part, depth + 1))
-    : [...blocks].sort((first, second) => first.top - second.top);
+  if (parts.length > 1) return parts.flatMap((part) => orderBlocks(part, depth + 1));
+  // Sorting from top to bottom would interleave columns that no straight cut divides.
+  return hasParallelText(blocks) ? drawn : [...blocks].sort((first, second) => first.top - second.top);
+}
+
+function hasParallelText(blocks: Block[]): boolean {
+  const texts = blocks.filter(isRunningText);
+  return texts.some((left) => texts.some((right) => right.left > left.right && getVerticalOverlap(left, right) > 0));
 }
 
 /** Whether a reader could follow `blocks`: each step goes down or right, and no block lies over an earlier one. */
@@ -54,6 +61,14 @@ function cutRegion(blocks: Block[]): Block[][] {
   const columns = splitColumns(blocks);
   const bands = splitBands(blocks);
   if (columns.length === 1) {
+    const overlappingColumns = splitInsetColumns(blocks);
+    const isDrawnByColumn =
+      overlappingColumns.filter((column) => column.some(isRunningText)).length >= 2 &&
+      countSwitches(overlappingColumns) < overlappingColumns.length &&
+      overlappingColumns.every(
+        (column, index) => index === 0 || hasParallelText([...overlappingColumns[index - 1]!, ...column]),
+      );
+    if (isDrawnByColumn) return overlappingColumns;
     const sections = mergeColumnBands(bands);
     return sections.length > 1 ? sections : splitWrappedColumns(blocks);
   }
@@ -76,18 +91,25 @@ function splitAlong(blocks: Block[], start: 'left' | 'top', end: 'right' | 'bott
 const splitColumns = (blocks: Block[]): Block[][] => splitAlong(blocks, 'left', 'right', 0);
 const splitBands = (blocks: Block[]): Block[][] => splitAlong(blocks, 'top', 'bottom', 0.2);
 
+function splitColumnsBy(blocks: Block[], getExtent: (block: Block) => Pick<Block, 'left' | 'right'>): Block[][] {
+  const originals = new Map(blocks.map((block) => [{ ...block, ...getExtent(block) }, block]));
+  return splitColumns([...originals.keys()]).map((column) => column.map((block) => originals.get(block)!));
+}
+
 /** Text that wraps round a box runs under it for a line or two, so here a block is as wide as most of its lines. */
 function splitWrappedColumns(blocks: Block[]): Block[][] {
-  const originals = new Map(
-    blocks.map((block) => {
-      const [left, right] = [
-        getMedian(block.lines.map((line) => line.left)),
-        getMedian(block.lines.map((line) => line.right)),
-      ];
-      return [{ ...block, left, right }, block];
-    }),
-  );
-  return splitColumns([...originals.keys()]).map((column) => column.map((block) => originals.get(block)!));
+  return splitColumnsBy(blocks, ({ lines }) => ({
+    left: getMedian(lines.map((line) => line.left)),
+    right: getMedian(lines.map((line) => line.right)),
+  }));
+}
+
+/** Finds the columns whose gutter a few lines overhang. */
+function splitInsetColumns(blocks: Block[]): Block[][] {
+  return splitColumnsBy(blocks, (block) => ({
+    left: block.left,
+    right: block.right - (block.right < block.columnRight - block.fontSize ? 0 : MAX_OVERHANG_SHARE * getWidth(block)),
+  }));
 }
 
 /** Columns of text are read one by one; a column of labels or numbers is read across, with its neighbour. */

@@ -1,5 +1,5 @@
-import { isCaptionStart } from './captions';
 import { containsCentre, getBounds, getHeight, getVerticalOverlap, getWidth } from './geometry';
+import { isCaptionStart } from './patterns';
 import { splitRows } from './rows';
 import type { Graphic, Line, Rectangle } from './types';
 

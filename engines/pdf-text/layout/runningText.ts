@@ -9,6 +9,7 @@ const POSITION_TOLERANCE_POINTS = 3;
 const MAX_SIZE_RATIO = 1.2;
 const EVERY_PAGE_SHARE = 0.8;
 const MAX_PAGE_NUMBER_SIZE_RATIO = 1.8;
+const MIN_FOOTER_GAP_EMS = 2;
 /** A header has a left, a centre and a right part; a row with more belongs to a table. */
 const MAX_PART_COUNT = 3;
 
@@ -43,10 +44,11 @@ export function findRunningLines(margins: Margins, neighbors: Margins[], bodySiz
         // A repeated line that touches the body is part of it, like a table's header row or a refrain.
         if (isSeparate || (row.hasPageNumber && index === 0)) runningCount = index + 1;
         else if (!isSmall && (index > 0 || LOWERCASE_START.test(rows[1]?.lines[0]?.text ?? ''))) break;
-      } else if (index === runningCount && isSeparate && isRunningRow(row, rows.slice(0, index), evidence)) {
+      } else if (index === runningCount && isSeparate && isRunningRow(rows, index, evidence)) {
         runningCount = index + 1;
       } else break;
     }
+    if (edge === 1 && neighbors.length === 0) runningCount = Math.max(runningCount, countFooterRows(rows, bodySize));
     return rows.slice(0, runningCount);
   });
 
@@ -56,6 +58,16 @@ export function findRunningLines(margins: Margins, neighbors: Margins[], bodySiz
     for (const line of topRows.findLast(({ key }) => key !== '')?.lines ?? []) lines.delete(line);
   }
   return lines;
+}
+
+/** On a single page, a few rows of small print far below the text are a footer, unless they are notes. */
+function countFooterRows(rows: MarginRow[], bodySize: number): number {
+  const rowCount =
+    1 + rows.findLastIndex((row) => row.isOuter && row.gap > MIN_FOOTER_GAP_EMS * bodySize && row.gap < Infinity);
+  const isFooterRow = (row: MarginRow): boolean =>
+    row.lines.length <= MAX_PART_COUNT &&
+    (row.hasPageNumber || (isSmallPrint(row, bodySize) && !NOTE_MARK_START.test(row.text) && !/^\d/.test(row.text)));
+  return rowCount > 1 && rows.slice(0, rowCount).every(isFooterRow) ? rowCount : 0;
 }
 
 function hasBodyAt(distance: number, { edges, minSeparation }: Margins, edge: number): boolean {
@@ -99,8 +111,10 @@ function isRepeated(row: MarginRow, { peers, neighborCount, bodyPageCount, bodyS
   return isOuter || repeats.length >= 3;
 }
 
-/** Judges a separate row whose text occurs on no page nearby. `outerRows` are the running rows between it and the edge. */
-function isRunningRow(row: MarginRow, outerRows: MarginRow[], { peers, bodySize }: Evidence): boolean {
+/** Judges a separate row whose text occurs on no page nearby. The rows before `index` are running rows. */
+function isRunningRow(rows: MarginRow[], index: number, { peers, bodySize }: Evidence): boolean {
+  const row = rows[index]!;
+  const outerRows = rows.slice(0, index);
   const { text, isOuter, hasPageNumber, fontSize } = row;
   if (row.lines.length > MAX_PART_COUNT || NOTE_MARK_START.test(text)) return false;
   if (outerRows.some((other) => other.hasPageNumber)) return false;
@@ -113,9 +127,21 @@ function isRunningRow(row: MarginRow, outerRows: MarginRow[], { peers, bodySize 
     const isPlausible = numberedPeerCount > 0 || (!/^\d{4}$/.test(text) && (isOuter || row.gap > 4 * bodySize));
     return hasPageNumber && fontSize < MAX_PAGE_NUMBER_SIZE_RATIO * bodySize && isPlausible;
   }
-  if (fontSize > 1.05 * bodySize || outerRows.length > 0) return false;
+  const maxSizeRatio = row.isAtEdge && row.lines.length > 1 ? MAX_SIZE_RATIO : 1.05;
+  if (fontSize > maxSizeRatio * bodySize || outerRows.length > 0) return false;
   if (hasPageNumber) return isOuter || numberedPeerCount > 0;
   if (!isSetOff(row)) return false;
   if (isNumbered(row) && numberedPeerCount > peers.length / 2 && !text.endsWith('.')) return true;
-  return isOuter && isSmallPrint(row, bodySize) && peers.every(isSetOff);
+  if (!isOuter || !peers.every(isSetOff)) return false;
+  if (isSmallPrint(row, bodySize)) return true;
+  // The entries of a contents page are numbered too.
+  return peers.length === 0 && hasHeaderForm(row) && !rows.slice(1, 3).some(isNumbered);
+}
+
+/** Judges a row in the size of the body without other pages: it has a page number, has parts, or is at the very edge. */
+function hasHeaderForm({ lines, text, isAtEdge }: MarginRow): boolean {
+  if (PLAIN_SENTENCE_END.test(text) || text.endsWith(':')) return false;
+  if (isAtEdge) return true;
+  if (lines.length > 1) return lines.some((line) => /^\d{1,4}$|^\d{1,4} | \d{1,4}$/.test(line.text));
+  return !lines[0]!.isBold && /^\d{2,3} \p{L}|\S+ \S+ \S+ \d{1,3}$/u.test(text);
 }

@@ -8,7 +8,7 @@ import {
   getWidth,
 } from './geometry';
 import { createBlock } from './paragraphs';
-import { LETTER } from './patterns';
+import { isCaptionStart, LETTER, LIST_ITEM_START } from './patterns';
 import { splitRows } from './rows';
 import { findRuledAreas } from './ruledAreas';
 import type { Block, Graphic, Line, Rectangle } from './types';
@@ -16,6 +16,8 @@ import type { Block, Graphic, Line, Rectangle } from './types';
 const MAX_ROW_SPACING_EMS = 3.2;
 const MIN_TITLE_SIZE_RATIO = 1.5;
 const MAX_SHORT_CELL_LENGTH = 15;
+const MAX_PROSE_SHARE = 0.6;
+const MIN_SENTENCE_LINE_WORD_COUNT = 5;
 const PAGE_REFERENCE = /(?:^|… )(\d{1,4}|[ivxl]{1,6})$/i;
 
 interface Grid extends Rectangle {
@@ -40,6 +42,8 @@ export function findTables(lines: Line[], proseLines: Set<Line>, graphics: Graph
     const cells = areaLines.filter(({ fontSize }) => fontSize < MIN_TITLE_SIZE_RATIO * cellSize);
     const rows = splitRows(cells);
     if (rows.length === 0 || isContentsList(rows) || cells.every((cell) => cell.isMonospace)) return [];
+    if (isProseLayout(rows, proseLines) && !lines.some(({ text }) => isCaptionStart(text))) return [];
+    if (rows.every((row) => row.length === 1) && cells.some((cell) => proseLines.has(cell))) return [];
     for (const line of cells) usedLines.add(line);
     return [rows.map((row) => createBlock('table', row))];
   });
@@ -102,12 +106,25 @@ function hasProseBetween(upper: Rectangle, lower: Rectangle, proseLines: Set<Lin
 
 function isTable({ rows }: Grid): boolean {
   const isNumber = ({ text }: Line): boolean => /^[^(\p{L}]*\d\P{L}*$/u.test(text);
+  // Lists side by side, as on a slide, line up like cells.
+  const isItem = ({ text }: Line): boolean => LIST_ITEM_START.test(text) && LETTER.test(text);
+  if (rows.filter((row) => row.some(isItem) && !row.some(isNumber)).length > rows.length / 2) return false;
   const wideRowCount = rows.filter((row) => row.length >= 3).length;
   const numericRowCount = rows.filter((row) => row.slice(1).some(isNumber)).length;
   if (rows.length <= 2) return wideRowCount === 2 && numericRowCount > 0;
   const cells = rows.flat();
   const hasShortCells = cells.filter(({ text }) => text.length <= MAX_SHORT_CELL_LENGTH).length > 0.6 * cells.length;
   return numericRowCount >= rows.length / 2 || (wideRowCount >= 3 && hasShortCells);
+}
+
+/** Rules also frame sentences: on a lined background, in a form, or in a page laid out as a grid. */
+function isProseLayout(rows: Line[][], proseLines: Set<Line>): boolean {
+  const measureText = (lines: Line[]): number => lines.reduce((sum, { text }) => sum + text.length, 0);
+  const cells = rows.flat();
+  const sentenceLines = cells.filter(
+    (cell) => proseLines.has(cell) || (cell.text.match(/ \p{Ll}{2}/gu)?.length ?? 0) >= MIN_SENTENCE_LINE_WORD_COUNT,
+  );
+  return measureText(sentenceLines) > MAX_PROSE_SHARE * measureText(cells);
 }
 
 /** Rows of a title and a page number, where the numbers do not decrease. */
