@@ -1,6 +1,7 @@
-import { createSentences, stackLines, wrapText } from '../../test/pdf';
+import { PDFDocument } from 'pdf-lib';
+import { createPdf, createSentences, stackLines, wrapText } from '../../test/pdf';
 import { createLayoutPage, createRule } from '../../test/pdf/createLayoutPage';
-import { extractPages } from '../../test/pdf/extractGeneratedPdf';
+import { extractGeneratedPdf, extractPages } from '../../test/pdf/extractGeneratedPdf';
 import { DocumentFlow } from './flow/documentFlow';
 
 const FULL_LINE = 'the keeper watched the water';
@@ -82,4 +83,39 @@ it('keeps the first entry of a widely spaced contents page', async () => {
   const entries = ['12 Spring tides', '27 Neap tides', '40 Storm surges'];
   const { flow } = await extractPages(entries.map((text, index) => ({ text, x: 50, y: 60 + 35 * index })));
   expect(flow).toEqual(entries);
+});
+
+it('leaves out the text that a cropped figure hides', async () => {
+  const source = await createPdf({
+    pages: [
+      {
+        lines: [
+          { text: 'Visible label', x: 50, y: 100 },
+          { text: 'Hidden sentence.', x: 50, y: 300 },
+        ],
+      },
+    ],
+  });
+  const document = await PDFDocument.create();
+  const [sourcePage] = (await PDFDocument.load(source.bytes)).getPages();
+  const figure = await document.embedPage(sourcePage, { left: 40, bottom: 470, right: 200, top: 520 });
+  document.addPage([420, 595]).drawPage(figure, { x: 100, y: 400, xScale: 1.2, yScale: 1.2 });
+
+  const { flow } = await extractGeneratedPdf({ bytes: await document.save(), words: [] });
+
+  expect(flow).toEqual(['Visible label']);
+});
+
+it('keeps the page numbers of a contents list on a coloured panel', () => {
+  const lines = ['Spring tides', 'Neap tides', 'Storm surges'].flatMap((text, index) => [
+    { text, x: 50, y: 100 + 20 * index },
+    { text: String(7 * (index + 1)), x: 300, y: 100 + 20 * index },
+  ]);
+  const blocks = createBlocks(lines, [{ kind: 'shape', left: 40, right: 330, top: 80, bottom: 160 }]);
+  expect(blocks.map(({ text }) => text)).toEqual(['Spring tides 7', 'Neap tides 14', 'Storm surges 21']);
+});
+
+it('leaves text that is too small to see out of the flow', async () => {
+  const { flow } = await extractPages([...stackLines(PROSE), { text: 'editor data', x: 50, y: 300, fontSize: 1 }]);
+  expect(flow).toEqual([PROSE.join(' ')]);
 });

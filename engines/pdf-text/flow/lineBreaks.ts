@@ -8,10 +8,10 @@ export type LineBreak = 'space' | 'join' | 'dehyphenate';
 const MIN_AUTOMATIC_HYPHENATION_RATE = 0.025;
 /** Words that take a hyphen in nearly every English compound that they start. */
 const COMPOUND_FIRST_WORD =
-  /^(?:self|well|non|half|cross|high|low|long|short|full|open|real|two|three|four|five|quasi)$/i;
+  /^(?:self|well|non|half|cross|high|low|long|short|full|open|real|two|three|four|five|first|second|third|single|quasi)$/i;
 /** And those that take one in nearly every compound that they end. */
 const COMPOUND_LAST_WORD =
-  /^(?:based|related|specific|driven|oriented|dependent|level|scale|term|known|friendly|free|up)$/;
+  /^(?:based|related|specific|driven|oriented|dependent|level|scale|term|known|friendly|free|up|defined|order|only|speed|solving|income|owned)$/;
 /** `pre- and post-war`: the hyphen is suspended, and the next word is not its other half. */
 const CONJUNCTION = /^(?:and|or|to|und|oder)$/;
 /** Particles and endings, which never start a word. */
@@ -70,7 +70,7 @@ function classifyHyphen(lastWord: string, after: string, vocabulary: Vocabulary)
   const isInCompound = lastWord.at(-head.length - 2) === '-' || after[tail.length] === '-';
   if (isHeadWord && isTailWord && (isInCompound || (head.length > 3 && tail.length > 4))) return 'join';
   const isHyphenatedByHand = (vocabulary.getHyphenationRate() ?? 1) < MIN_AUTOMATIC_HYPHENATION_RATE;
-  return isHyphenatedByHand && (isHeadWord || isTailWord) ? 'join' : 'dehyphenate';
+  return isHyphenatedByHand && ((isHeadWord && head.length > 2) || isTailWord) ? 'join' : 'dehyphenate';
 }
 
 /** Whether a drop cap is a word of its own (`A boat`) and not the first letter of one (`After`). */

@@ -20,6 +20,9 @@ const DIAGONAL_GROUP = 4;
 /** A shadow or a simulated bold repeats its text within this distance. */
 const MAX_OVERPRINT_OFFSET_EMS = 0.2;
 
+const MIN_LEGIBLE_SIZE_POINTS = 1.5;
+const MIN_BODY_SIZE_POINTS = 6;
+
 /** Builds the lines of a page from its characters. */
 export function buildPage(content: PageContent, pageNumber: number): Page {
   let { characters } = content;
@@ -72,11 +75,17 @@ function buildMainLines(
   const textFragments = fragments.filter((fragment) => !numbers.has(fragment));
   const lines = composeLines(joinFragments(textFragments, context.characters), context);
   lines.sort((first, second) => first.baseline - second.baseline || first.left - second.left);
-  const rubyLines = new Set(canHaveRuby ? findRubyLines(lines) : []);
+  const asideLines = new Set([...(canHaveRuby ? findRubyLines(lines) : []), ...findIllegibleLines(lines)]);
   return {
-    lines: attachDropCaps(lines.filter((line, index) => !rubyLines.has(line) && !isOverprinted(lines, index))),
-    annotationLines: [...composeLines(isolateFragments([...numbers]), context), ...rubyLines],
+    lines: attachDropCaps(lines.filter((line, index) => !asideLines.has(line) && !isOverprinted(lines, index))),
+    annotationLines: [...composeLines(isolateFragments([...numbers]), context), ...asideLines],
   };
+}
+
+/** Formula editors and scaled-down pictures leave text that is too small to see. */
+function findIllegibleLines(lines: Line[]): Line[] {
+  const largestSize = lines.reduce((size, line) => Math.max(size, line.fontSize), 0);
+  return largestSize < MIN_BODY_SIZE_POINTS ? [] : lines.filter(({ fontSize }) => fontSize < MIN_LEGIBLE_SIZE_POINTS);
 }
 
 const isolateFragments = (fragments: Fragment[]): Fragment[][] => fragments.map((fragment) => [fragment]);

@@ -25,6 +25,7 @@ export function markCaptions(blocks: Block[], bodySize: number): void {
   for (const caption of blocks) {
     const { lines, fontSize } = caption;
     if (!isCaptionStart(lines[0]!.text) || CONTENTS_ENTRY_END.test(lines.at(-1)!.text)) continue;
+    if (blocks.some((block) => isContentsEntryAfter(caption, block))) continue;
     caption.kind = 'caption';
     const isLabelOnly = lines.length === 1 && lines[0]!.text.length <= MAX_LABEL_ONLY_LENGTH;
     if (!isLabelOnly && !isSmallPrint(caption, bodySize)) continue;
@@ -41,6 +42,14 @@ export function markCaptions(blocks: Block[], bodySize: number): void {
   }
 }
 
+function isContentsEntryAfter(label: Block, block: Block): boolean {
+  return (
+    block.lines[0]!.drawStart === label.lines.at(-1)!.drawEnd &&
+    block.left > label.right &&
+    CONTENTS_ENTRY_END.test(block.lines.at(-1)!.text)
+  );
+}
+
 /** A lone dash or ornament has nothing to read, and would divide the paragraph round it. */
 export function markOrnaments(blocks: Block[]): void {
   for (const block of blocks)
@@ -54,8 +63,16 @@ export function groupFigureLabels(blocks: Block[], page: Page, proseLines: Set<L
   );
   if (!drawings.some(({ kind }) => kind !== 'rule')) return blocks;
   const isNumeric = ({ lines }: Block): boolean => !lines.some(({ text }) => LETTER.test(text));
+  const titlesByDrawEnd = new Map(
+    page.lines
+      .filter((line) => !isSmallPrint(line, bodySize) && LETTER.test(line.text))
+      .map((line) => [line.drawEnd, line]),
+  );
+  const isPageReference = ({ drawStart, baseline }: Line): boolean =>
+    Math.abs((titlesByDrawEnd.get(drawStart)?.baseline ?? Infinity) - baseline) < 1;
   const isLabelLine = (line: Line): boolean =>
     !proseLines.has(line) &&
+    !isPageReference(line) &&
     (!LETTER.test(line.text) ||
       (line.text.split(' ').length <= MAX_FIGURE_LABEL_WORD_COUNT &&
         !LIST_ITEM_START.test(line.text) &&

@@ -117,7 +117,9 @@ function isColumnBoundary(sorted: Fragment[], index: number, next: Fragment): bo
 function isMarkerOf(marker: Fragment, next: Fragment, characters: Characters, isDrawnInOrder: boolean): boolean {
   if (getLength(marker) > MAX_MARKER_LENGTH || getLength(next) <= 2) return false;
   const text = getFragmentText(marker, characters);
-  if (!MARKER_ONLY.test(text) || (!isDrawnInOrder && isInsideLine(marker, characters))) return false;
+  // Drawn apart from `next`, a number in parentheses belongs to an equation in the column before.
+  if (!MARKER_ONLY.test(text) || (!isDrawnInOrder && (text[0] === '(' || isInsideLine(marker, characters))))
+    return false;
   if (/^\p{Lu}$/u.test(text)) return isDrawnInOrder;
   // A bare number is also a table cell, or a page number in the column before.
   return (

@@ -92,7 +92,7 @@ export interface Page extends Size {
   lines: Line[];
   /** The lines in every other direction. */
   turnedLines: Line[];
-  /** Line numbers and ruby. */
+  /** Line numbers, ruby and illegibly small text. */
   annotationLines: Line[];
   graphics: Graphic[];
 }

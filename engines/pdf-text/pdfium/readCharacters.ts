@@ -28,9 +28,14 @@ function isWhiteSpace(codePoint: number): boolean {
   );
 }
 
-/** Reads the characters whose centre is inside the crop box. PDFium also returns those outside it. */
-export function readCharacters(pdfium: Pdfium, textPage: number, crop: CropBox): Characters {
-  return new CharacterReader(pdfium, textPage, crop).readAll();
+/** Reads the characters whose centre is inside the crop box, except those of `clippedObjects`. PDFium returns all. */
+export function readCharacters(
+  pdfium: Pdfium,
+  textPage: number,
+  crop: CropBox,
+  clippedObjects: ReadonlySet<number>,
+): Characters {
+  return new CharacterReader(pdfium, textPage, crop, clippedObjects).readAll();
 }
 
 class CharacterReader {
@@ -50,6 +55,7 @@ class CharacterReader {
     private readonly pdfium: Pdfium,
     private readonly textPage: number,
     private readonly crop: CropBox,
+    private readonly clippedObjects: ReadonlySet<number>,
   ) {
     const { FPDFText_CountChars, FPDFText_GetUnicode } = pdfium.native;
     const codePoints = new Uint32Array(Math.max(0, FPDFText_CountChars(textPage)));
@@ -99,6 +105,7 @@ class CharacterReader {
     // The line breaks that PDFium adds have no text object.
     if (textObject === 0) return false;
     const isNewObject = textObject !== this.textObject;
+    if (isNewObject && this.clippedObjects.has(textObject)) return false;
     if (isNewObject) this.startObject(index, textObject);
     const { box, origin } = this;
     const style = this.style!;
