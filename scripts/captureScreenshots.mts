@@ -1,5 +1,5 @@
 // Usage: npm run capture:screenshots -- OUTPUT_DIRECTORY [--variants] [FEATURE...]
-// --variants adds each screen at 320 wide, on a tablet and with text at 1.5x.
+// --variants adds each screen at 320 wide, on a tablet, in landscape and with text at 1.5x.
 import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';

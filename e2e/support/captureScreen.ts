@@ -4,7 +4,11 @@ import { expect, type Page } from '@playwright/test';
 
 const THEMES = ['sepia', 'dark', 'light'];
 const PHONE_SIZE = { width: 390, height: 844 };
-const OTHER_SIZES = { narrow: { width: 320, height: 640 }, tablet: { width: 834, height: 1112 } };
+const OTHER_SIZES = {
+  narrow: { width: 320, height: 640 },
+  tablet: { width: 834, height: 1112 },
+  landscape: { width: 844, height: 390 },
+};
 const LARGE_TEXT_SCALE = 1.5;
 /** Lets layout, lists and the redrawn page settle before a picture. */
 const SETTLE_MS = 350;
