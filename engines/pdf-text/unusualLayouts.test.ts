@@ -40,8 +40,8 @@ it('keeps sentences on a background of squared paper in the flow', () => {
 });
 
 it('does not take three lists side by side for a table', () => {
-  const lines = [50, 160, 270].flatMap((x) => stackLines(['• Rope', '• Lantern', '• Chart'], { x }));
-  expect(createBlocks(lines).map(({ kind }) => kind)).not.toContain('table');
+  const lines = [50, 160, 270].flatMap((x) => stackLines(['• Rope', '• Lantern', '• Chart'], { x, y: 300 }));
+  expect(createBlocks([...stackLines(PROSE), ...lines]).map(({ kind }) => kind)).not.toContain('table');
 });
 
 it('ends a centred caption before the paragraph directly under it', () => {
@@ -118,4 +118,16 @@ it('keeps the page numbers of a contents list on a coloured panel', () => {
 it('leaves text that is too small to see out of the flow', async () => {
   const { flow } = await extractPages([...stackLines(PROSE), { text: 'editor data', x: 50, y: 300, fontSize: 1 }]);
   expect(flow).toEqual([PROSE.join(' ')]);
+});
+
+it('keeps short text on a panel in the flow when the only caption is far from it', () => {
+  const features = ['Dry berths', 'Fuel dock', 'Night watch'].map((text, index) => ({
+    text,
+    x: 60,
+    y: 200 + 30 * index,
+    fontSize: 9,
+  }));
+  const lines = [...stackLines(PROSE), ...features, { text: 'Figure 1: The harbour.', x: 50, y: 500 }];
+  const blocks = createBlocks(lines, [{ kind: 'shape', left: 50, right: 200, top: 185, bottom: 270 }]);
+  expect(blocks.filter(({ kind }) => kind === 'caption').map(({ text }) => text)).toEqual(['Figure 1: The harbour.']);
 });

@@ -1,5 +1,13 @@
 import { isSmallPrint } from './bodyStyle';
-import { containsCentre, getHeight, getHorizontalOverlap, getWidth, isSameSize } from './geometry';
+import {
+  containsCentre,
+  getBounds,
+  getHeight,
+  getHorizontalOverlap,
+  getVerticalOverlap,
+  getWidth,
+  isSameSize,
+} from './geometry';
 import { createBlock } from './paragraphs';
 import { CONTENTS_ENTRY_END, endsSentence, isCaptionStart, LETTER, LIST_ITEM_START } from './patterns';
 import type { Block, Line, Page } from './types';
@@ -92,10 +100,14 @@ export function groupFigureLabels(blocks: Block[], page: Page, proseLines: Set<L
     figures.at(-1)!.push(label);
     bottom = Math.max(bottom, label.bottom);
   }
-  // Short text on shapes is also how slides and covers are made, so a figure needs numbers or a caption.
-  const hasCaption = blocks.some(({ kind }) => kind === 'caption');
+  // Short text on shapes is also how slides and covers are made, so a figure needs numbers or a caption near it.
+  const hasCaption = (figure: Block[]): boolean =>
+    blocks.some(
+      (block) =>
+        block.kind === 'caption' && getVerticalOverlap(block, getBounds(figure)) > -MAX_FIGURE_GAP_EMS * bodySize,
+    );
   const confirmed = figures.filter(
-    (figure) => (hasCaption ? figure : figure.filter(isNumeric)).length >= MIN_FIGURE_LABEL_COUNT,
+    (figure) => (hasCaption(figure) ? figure : figure.filter(isNumeric)).length >= MIN_FIGURE_LABEL_COUNT,
   );
   const grouped = new Set(confirmed.flat());
   return [
