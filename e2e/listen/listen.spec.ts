@@ -60,3 +60,13 @@ test('listening pauses at the daily limit, and continues after an ad', async ({ 
   await expect(getBar(page)).toContainText('15 min left today');
   await expect(getBar(page).getByRole('button', { name: 'Pause' })).toBeVisible();
 });
+
+test('a sheet of the listen bar stays open when the phone rotates', async ({ page }) => {
+  await startListening(page);
+  await getButton(page, /^Speed, /).click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect
+    .poll(async () => (await page.getByLabel('Listening', { exact: true }).boundingBox())!.height)
+    .toBeLessThan(90);
+  await expect(getSheet(page, 'Listening speed')).toBeVisible();
+});

@@ -31,18 +31,28 @@ const BAR_MAX_WIDTH = 480;
 const LABELLED_VOICE_WIDTH = 360;
 
 type OpenStatus = Exclude<ListeningStatus, 'idle'>;
+type SheetName = 'rate' | 'voice';
 
-function ListenControls({ status }: { status: OpenStatus }): ReactElement {
+function ListenControls({
+  status,
+  onOpenSheet,
+}: {
+  status: OpenStatus;
+  onOpenSheet: (sheet: SheetName) => void;
+}): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const rate = formatRate(useSetting('speechRate'));
-  const [sheet, setSheet] = useState<'rate' | 'voice' | null>(null);
-  const closeSheet = (): void => setSheet(null);
   return (
     <View style={styles.controls}>
       <View style={styles.start}>
-        <Chip label={rate} accessibilityLabel={`Speed, ${rate}`} style={styles.rate} onPress={() => setSheet('rate')} />
+        <Chip
+          label={rate}
+          accessibilityLabel={`Speed, ${rate}`}
+          style={styles.rate}
+          onPress={() => onOpenSheet('rate')}
+        />
       </View>
       <IconButton icon="play-back" label="Previous sentence" onPress={skipToPreviousSentence} />
       <PlayButton
@@ -58,13 +68,11 @@ function ListenControls({ status }: { status: OpenStatus }): ReactElement {
       />
       <View style={styles.end}>
         {width / fontScale >= LABELLED_VOICE_WIDTH ? (
-          <Chip label="Voice" icon="mic-outline" onPress={() => setSheet('voice')} />
+          <Chip label="Voice" icon="mic-outline" onPress={() => onOpenSheet('voice')} />
         ) : (
-          <IconButton label="Voice" icon="mic-outline" color={colors.accent} onPress={() => setSheet('voice')} />
+          <IconButton label="Voice" icon="mic-outline" color={colors.accent} onPress={() => onOpenSheet('voice')} />
         )}
       </View>
-      <RateSheet isOpen={sheet === 'rate'} onClose={closeSheet} />
-      <VoiceSheet isOpen={sheet === 'voice'} onClose={closeSheet} />
     </View>
   );
 }
@@ -76,6 +84,9 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
   const bottom = insets.bottom + (useIsOnTabs() ? props.dockSpace : 0) + BAR_MARGIN;
   const failureMessage = useListening((state) => state.failureMessage);
   const isSingleRow = useIsLandscapePhone();
+  // A rotation remounts the controls, so their sheets are kept here.
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const closeSheet = (): void => setSheet(null);
   useEffect(() => () => useFloatingBarSpace.setState(0), []);
 
   return (
@@ -90,7 +101,7 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
           <ListenSummary documentId={props.documentId} />
           {isSingleRow && (
             <View style={styles.inlineControls}>
-              <ListenControls status={props.status} />
+              <ListenControls status={props.status} onOpenSheet={setSheet} />
             </View>
           )}
           <SleepTimer />
@@ -104,8 +115,10 @@ function OpenListenBar(props: { documentId: string; status: OpenStatus; dockSpac
         </View>
         <ListenProgress documentId={props.documentId} />
         {!!failureMessage && <Notice isError message={failureMessage} />}
-        {!isSingleRow && <ListenControls status={props.status} />}
+        {!isSingleRow && <ListenControls status={props.status} onOpenSheet={setSheet} />}
       </View>
+      <RateSheet isOpen={sheet === 'rate'} onClose={closeSheet} />
+      <VoiceSheet isOpen={sheet === 'voice'} onClose={closeSheet} />
     </View>
   );
 }
