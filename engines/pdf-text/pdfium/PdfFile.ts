@@ -5,6 +5,8 @@ import type { Pdfium } from './loadPdfium';
 const MAX_CACHED_BYTES = 24 * 1024 * 1024;
 /** Parsed dictionaries take many times their size in the file, so it is also reopened after this many pages. */
 const MAX_USE_COUNT = 500;
+/** PDFium frees a font with the last open page that uses it, so open pages save parsing the fonts for every page. */
+const RETAINED_PAGE_COUNT = 2;
 const PASSWORD_ERROR_CODE = 4;
 const FILE_ACCESS_STRUCT_BYTES = 12;
 
@@ -36,6 +38,8 @@ export class PdfiumProvider {
 export interface OpenDocument {
   pdfium: Pdfium;
   document: number;
+  /** The handles of the pages loaded last, oldest first. */
+  retainedPages: number[];
 }
 
 /** A PDF's bytes, which stay outside WebAssembly memory: that never shrinks, and is lost with its instance. */
@@ -67,8 +71,9 @@ export class PdfFile {
 
   close(): void {
     if (!this.opened) return;
-    const { pdfium, document, accessAddress, callback } = this.opened;
+    const { pdfium, document, retainedPages, accessAddress, callback } = this.opened;
     this.opened = null;
+    for (const handle of retainedPages) pdfium.native.FPDF_ClosePage(handle);
     pdfium.native.FPDF_CloseDocument(document);
     pdfium.native.free(accessAddress);
     pdfium.runtime.removeFunction(callback);
@@ -86,7 +91,7 @@ export class PdfFile {
     const accessAddress = native.malloc(FILE_ACCESS_STRUCT_BYTES);
     runtime.HEAPU32.set([this.bytes.length, callback, 0], accessAddress >> 2);
     const document = native.FPDF_LoadCustomDocument(accessAddress, 0);
-    this.opened = { pdfium, document, accessAddress, callback };
+    this.opened = { pdfium, document, retainedPages: [], accessAddress, callback };
     // Rebuilding a damaged cross-reference table reads the whole file and keeps none of it.
     this.cachedBytes = 0;
     if (document !== 0) return this.opened;
@@ -98,13 +103,13 @@ export class PdfFile {
 
 /** Runs `readValue` on a loaded page. Returns null when the page is missing or cannot be parsed. */
 export function withPage<Value>(
-  { pdfium, document }: OpenDocument,
+  { pdfium, document, retainedPages }: OpenDocument,
   page: number,
   readValue: (handle: number) => Value,
 ): Value | null {
   const handle = pdfium.native.FPDF_LoadPage(document, page - 1);
   if (handle === 0) return null;
-  const value = readValue(handle);
-  pdfium.native.FPDF_ClosePage(handle);
-  return value;
+  retainedPages.push(handle);
+  if (retainedPages.length > RETAINED_PAGE_COUNT) pdfium.native.FPDF_ClosePage(retainedPages.shift()!);
+  return readValue(handle);
 }
